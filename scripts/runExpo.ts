@@ -1,0 +1,10 @@
+import { execFileSync } from 'node:child_process';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '@sidedesk/stack/expoCli';
+
+export function runExpo(projectDirectory: string, expoArguments: string[]): void {
+    execFileSync(process.execPath, [EXPO_CLI_PATH, ...expoArguments], {
+        cwd: projectDirectory,
+        env: { ...EXPO_ENVIRONMENT, CI: '1' },
+        stdio: ['ignore', 'ignore', 'inherit'],
+    });
+}
