@@ -1,0 +1,4 @@
+export * from './clientEnvironment';
+export * from './ComputerConnection';
+export * from './PairingClient';
+export * from './parseAddress';

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { agentErrorCodes } from './features/agents';
+import { connectionErrorCodes } from './features/connection';
+import { pairingErrorCodes } from './features/pairing';
+import { questionErrorCodes } from './features/questions';
+import { sessionErrorCodes } from './features/sessions';
+import { sharingErrorCodes } from './features/sharing';
+
+export const errorCodeSchema = z.enum([
+    ...agentErrorCodes,
+    ...connectionErrorCodes,
+    ...pairingErrorCodes,
+    ...questionErrorCodes,
+    ...sessionErrorCodes,
+    ...sharingErrorCodes,
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+/** An error that can cross the connection. `message` is technical; the app derives its text from `code`. */
+export class ProtocolError extends Error {
+    override readonly name = 'ProtocolError';
+
+    constructor(
+        readonly code: ErrorCode,
+        message: string,
+    ) {
+        super(message);
+    }
+}
+
+export function getErrorMessage(error: unknown): string {
+    return error instanceof Error ? error.message : String(error);
+}
+
+export function toProtocolError(error: unknown, defaultCode: ErrorCode = 'internal'): ProtocolError {
+    return error instanceof ProtocolError ? error : new ProtocolError(defaultCode, getErrorMessage(error));
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+    return error instanceof ProtocolError && error.code === code;
+}
+
+/** Validates the body of the frame called `frameName`. */
+export function parseBody<Schema extends z.ZodType>(schema: Schema, body: unknown, frameName: string): z.infer<Schema> {
+    const result = schema.safeParse(body);
+    if (!result.success) {
+        throw new ProtocolError('invalid_frame', `Invalid body of "${frameName}": ${z.prettifyError(result.error)}`);
+    }
+    return result.data;
+}

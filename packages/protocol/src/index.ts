@@ -1,0 +1,17 @@
+export * from './channel/binarySocket';
+export * from './channel/cryptoProvider';
+export * from './channel/frames';
+export * from './channel/keys';
+export * from './channel/pairingHandshake';
+export * from './channel/SecureChannel';
+export * from './channel/sessionHandshake';
+export type { AcceptedChannel } from './channel/socketHandshake';
+export * from './contract';
+export * from './endpoints';
+export * from './errors';
+export * from './features/agents';
+export * from './features/connection';
+export * from './features/pairing';
+export * from './features/questions';
+export * from './features/sessions';
+export * from './features/sharing';
