@@ -1,0 +1,20 @@
+import { Command } from 'commander';
+import { DAEMON_VERSION } from '../version';
+import { createCliContext } from './cliContext';
+import { createDevicesCommand } from './devicesCommand';
+import { createPairCommand } from './pairCommand';
+import { createShareCommand } from './shareCommand';
+import { createStartCommand } from './startCommand';
+import { createStatusCommand } from './statusCommand';
+
+export function createProgram(environment: NodeJS.ProcessEnv): Command {
+    const context = createCliContext(environment);
+    return new Command('sidedesk')
+        .description('Use the coding agents and developer tools on this computer from your phone.')
+        .version(DAEMON_VERSION)
+        .addCommand(createStartCommand(context))
+        .addCommand(createStatusCommand(context))
+        .addCommand(createPairCommand(context))
+        .addCommand(createDevicesCommand(context))
+        .addCommand(createShareCommand(context));
+}

@@ -1,0 +1,19 @@
+import type { Database } from 'better-sqlite3';
+import type { Logger } from 'pino';
+import type { SharedDirectories } from './sharing/SharedDirectories';
+import type { ChildProcesses } from './system/ChildProcesses';
+import type { LoginShell } from './system/LoginShell';
+import type { DeviceConnections } from './transport/DeviceConnections';
+
+/** The services that every feature of the daemon may use. */
+export interface DaemonContext {
+    stateDirectory: string;
+    homeDirectory: string;
+    database: Database;
+    logger: Logger;
+    getTime: () => number;
+    connections: DeviceConnections;
+    sharedDirectories: SharedDirectories;
+    loginShell: LoginShell;
+    childProcesses: ChildProcesses;
+}
