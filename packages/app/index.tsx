@@ -1,0 +1,6 @@
+import '@/theme/configureTheme';
+import '@/platform/installRandomValues';
+import { createNativeServices } from '@/platform/nativeServices';
+import { registerApp } from '@/registerApp';
+
+registerApp(createNativeServices());

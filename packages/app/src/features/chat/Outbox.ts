@@ -1,0 +1,67 @@
+import type { ComputerConnection } from '@sidedesk/client';
+import { type CryptoProvider, generateRandomId } from '@sidedesk/protocol';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+import type { ComputerCache } from '@/runtime/ComputerCache';
+import { describeError } from '@/strings/errors';
+
+const CACHE_KEY = 'outbox';
+
+const outgoingMessageSchema = z.object({
+    id: z.string(),
+    sessionId: z.string(),
+    text: z.string(),
+    isSending: z.boolean(),
+    errorText: z.string().optional(),
+});
+export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>;
+
+/** Text that the user sent and the computer has not stored yet. It survives an app restart. */
+export class Outbox {
+    readonly store: StoreApi<{ messages: OutgoingMessage[] }>;
+
+    constructor(
+        private readonly connection: ComputerConnection,
+        cache: ComputerCache,
+        private readonly crypto: CryptoProvider,
+    ) {
+        const storedMessages = cache.readValue(CACHE_KEY, z.array(outgoingMessageSchema)) ?? [];
+        this.store = createStore(() => ({
+            messages: storedMessages.map((message): OutgoingMessage => ({ ...message, isSending: false })),
+        }));
+        this.store.subscribe(({ messages }) => cache.writeValue(CACHE_KEY, messages));
+    }
+
+    /** With `questionId`, the text is the answer to that question. */
+    sendText(sessionId: string, text: string, questionId?: string): Promise<void> {
+        return this.deliverMessage({ id: generateRandomId(this.crypto), sessionId, text }, questionId);
+    }
+
+    /** The id is reused, so the daemon ignores the retry if the first attempt did arrive. */
+    retryMessage(message: Pick<OutgoingMessage, 'id' | 'sessionId' | 'text'>): Promise<void> {
+        return this.deliverMessage(message);
+    }
+
+    discardMessage(messageId: string): void {
+        this.store.setState(({ messages }) => ({ messages: messages.filter(({ id }) => id !== messageId) }));
+    }
+
+    private async deliverMessage(
+        { id, sessionId, text }: Pick<OutgoingMessage, 'id' | 'sessionId' | 'text'>,
+        questionId?: string,
+    ): Promise<void> {
+        this.saveMessage({ id, sessionId, text, isSending: true });
+        try {
+            await this.connection.sendRequest('session.send', { sessionId, messageId: id, text, questionId });
+            this.discardMessage(id);
+        } catch (error) {
+            this.saveMessage({ id, sessionId, text, isSending: false, errorText: describeError(error) });
+        }
+    }
+
+    private saveMessage(message: OutgoingMessage): void {
+        this.store.setState(({ messages }) => ({
+            messages: [...messages.filter(({ id }) => id !== message.id), message],
+        }));
+    }
+}

@@ -1,0 +1,42 @@
+/** Changes to a list of messages. Each keeps the identity of unchanged messages, so that their rows do not render again. */
+import type { ChatMessage, ChatPage } from '@sidedesk/protocol';
+
+export function upsertMessage(messages: ChatMessage[], message: ChatMessage): ChatMessage[] {
+    const isOlderThanLoaded = message.sequence < (messages[0]?.sequence ?? 0);
+    if (isOlderThanLoaded) {
+        return messages;
+    }
+    return [...messages.filter(({ id }) => id !== message.id), message].sort(
+        (first, second) => first.sequence - second.sequence,
+    );
+}
+
+export function appendText(messages: ChatMessage[], messageId: string, text: string): ChatMessage[] {
+    return messages.map((message) =>
+        message.id === messageId && message.content.role === 'agent'
+            ? { ...message, content: { ...message.content, text: message.content.text + text } }
+            : message,
+    );
+}
+
+function canStillChange({ content }: ChatMessage): boolean {
+    return (
+        (content.role === 'tool' && content.status === 'running') ||
+        (content.role === 'user' && content.delivery !== 'confirmed')
+    );
+}
+
+/** Keeps the loaded older messages, and with them the scroll offset, if they adjoin the snapshot and are final. */
+export function mergeSnapshot(loadedPage: ChatPage | undefined, snapshot: ChatPage): ChatPage {
+    const joinIndex =
+        loadedPage?.messages.findIndex(({ sequence }) => sequence === snapshot.messages[0]?.sequence) ?? -1;
+    if (!loadedPage || joinIndex <= 0) {
+        return snapshot;
+    }
+    const olderMessages = loadedPage.messages.slice(0, joinIndex);
+    const firstKeptIndex = olderMessages.findLastIndex(canStillChange) + 1;
+    return {
+        messages: [...olderMessages.slice(firstKeptIndex), ...snapshot.messages],
+        hasOlderMessages: loadedPage.hasOlderMessages || firstKeptIndex > 0,
+    };
+}

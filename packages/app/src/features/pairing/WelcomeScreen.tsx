@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { CodeBox } from '@/components/CodeBox';
+import { Logo } from '@/components/Logo';
+import { ScrollContent } from '@/components/ScrollContent';
+import { SectionCaption } from '@/components/SectionCaption';
+import { commonStrings } from '@/strings/common';
+import { pairingStrings } from '@/strings/pairing';
+import { DiscoveredComputerList } from './DiscoveredComputerList';
+
+export function WelcomeScreen(): ReactNode {
+    const navigation = useNavigation();
+    return (
+        <View style={styles.screen}>
+            <ScrollContent>
+                <View style={styles.brand}>
+                    <Logo size={72} />
+                    <AppText variant="display" role="heading">
+                        {commonStrings.appName}
+                    </AppText>
+                    <AppText variant="message" color="secondaryText" isCentered>
+                        {pairingStrings.tagline}
+                    </AppText>
+                </View>
+                <View>
+                    <SectionCaption text={pairingStrings.commandHint} />
+                    <CodeBox>{pairingStrings.pairCommand}</CodeBox>
+                </View>
+                <DiscoveredComputerList />
+                <Button
+                    variant="link"
+                    label={pairingStrings.enterAddress}
+                    onPress={() => navigation.navigate('ManualAddress')}
+                />
+            </ScrollContent>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme, { insets }) => ({
+    screen: {
+        flex: 1,
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+    },
+    brand: {
+        alignItems: 'center',
+        gap: theme.spacing.sm,
+        paddingHorizontal: theme.spacing.xl,
+        paddingTop: 56,
+        paddingBottom: theme.spacing.xl,
+    },
+}));

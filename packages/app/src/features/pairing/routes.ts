@@ -1,0 +1,7 @@
+import type { NetworkAddress } from '@sidedesk/protocol';
+
+export type PairingRoutes = {
+    Welcome: undefined;
+    ManualAddress: undefined;
+    Pair: { name: string; addresses: NetworkAddress[] };
+};

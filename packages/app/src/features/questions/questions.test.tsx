@@ -1,0 +1,88 @@
+import { ProtocolError } from '@sidedesk/protocol';
+import { pressButton, renderPairedApp, typeText } from '@test/renderApp';
+import { createQuestion, createSession } from '@test/sessionFixtures';
+import { screen, waitFor } from '@testing-library/react-native';
+
+const HELLO = { sessions: [createSession()], pendingQuestions: [createQuestion()] };
+
+async function openChat(script) {
+    const app = await renderPairedApp({
+        'session.subscribe': ({ sessionId }, daemon) =>
+            daemon.sendEvent('message.snapshot', { sessionId, messages: [], hasOlderMessages: false }),
+        ...script,
+    });
+    await pressButton(/Waiting/);
+    return app;
+}
+
+it('pins a question with its command and risk', async () => {
+    await renderPairedApp({ hello: HELLO });
+
+    expect(await screen.findByTestId('question-card')).toHaveTextContent(/High.*rm -rf build/);
+});
+
+it('sends the chosen option', async () => {
+    const { daemon } = await renderPairedApp({ hello: HELLO, answer: { question: createQuestion() } });
+
+    await pressButton('Allow');
+
+    await waitFor(() =>
+        expect(daemon.listReceived('answer')).toEqual([
+            { questionId: 'question-1', answer: { type: 'option', optionId: 'allow' }, source: 'phone' },
+        ]),
+    );
+});
+
+it('keeps the card until the computer confirms the answer', async () => {
+    const { daemon } = await renderPairedApp({ hello: HELLO, answer: () => new Promise(() => undefined) });
+
+    await pressButton('Allow');
+    await waitFor(() => expect(daemon.listReceived('answer')).toHaveLength(1));
+
+    expect(await screen.findByRole('button', { name: 'Allow', busy: true })).toBeVisible();
+});
+
+it('sends typed text as the answer to the displayed question', async () => {
+    const { daemon } = await openChat({ hello: HELLO });
+
+    await typeText('Message', 'use yarn');
+    await pressButton('Send');
+
+    await waitFor(() =>
+        expect(daemon.listReceived('session.send')).toMatchObject([{ text: 'use yarn', questionId: 'question-1' }]),
+    );
+});
+
+it('sends text as an ordinary message when a question arrives just before Send', async () => {
+    const { daemon } = await openChat({ hello: { ...HELLO, pendingQuestions: [] } });
+    await typeText('Message', 'yes, and update the docs');
+    const questionTime = Date.now() + 3000;
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(questionTime);
+    daemon.sendEvent('question', createQuestion());
+    await screen.findByText('Declines the request and replies');
+
+    clock.mockReturnValue(questionTime + 100);
+    await pressButton('Send');
+
+    await waitFor(() => expect(daemon.listReceived('session.send')).toHaveLength(1));
+    expect(daemon.listReceived('session.send')[0]).not.toHaveProperty('questionId');
+});
+
+it('keeps a text answer that the computer refused', async () => {
+    await openChat({
+        hello: HELLO,
+        'session.send': () => Promise.reject(new ProtocolError('question_not_pending', '')),
+    });
+
+    await typeText('Message', 'use yarn');
+    await pressButton('Send');
+
+    expect(await screen.findByText(/^Not sent. This question is no longer waiting/)).toBeVisible();
+    expect(screen.getByText('use yarn')).toBeVisible();
+});
+
+it('spells out characters that could disguise a command', async () => {
+    await renderPairedApp({ hello: { ...HELLO, pendingQuestions: [createQuestion({ command: 'ls\u202e fr- mr' })] } });
+
+    expect(await screen.findByText('ls\\u{202e} fr- mr')).toBeVisible();
+});

@@ -1,0 +1,44 @@
+import type { AgentSession, Question } from '@sidedesk/protocol';
+import { sessionStrings } from '@/strings/sessions';
+
+export type AgentRow = { key: string } & (
+    | { type: 'caption'; text: string }
+    | { type: 'question'; question: Question; session: AgentSession }
+    | { type: 'directory'; path: string; branch: string | null }
+    | { type: 'session'; session: AgentSession; isLast: boolean }
+);
+
+function groupByDirectory(sessions: AgentSession[]): Map<string, AgentSession[]> {
+    const groups = new Map<string, AgentSession[]>();
+    for (const session of sessions) {
+        const group = groups.get(session.workingDirectory) ?? [];
+        group.push(session);
+        groups.set(session.workingDirectory, group);
+    }
+    return groups;
+}
+
+function addCaption(text: string, rows: AgentRow[]): AgentRow[] {
+    return rows.length > 0 ? [{ type: 'caption', key: text, text }, ...rows] : [];
+}
+
+/** Pending questions first, then the sessions of each directory. `sessions` is ordered by most recent activity. */
+export function buildAgentRows(sessions: AgentSession[], pendingQuestions: Question[]): AgentRow[] {
+    const questionRows = pendingQuestions.flatMap((question): AgentRow[] => {
+        const session = sessions.find(({ id }) => id === question.sessionId);
+        return session ? [{ type: 'question', key: question.id, question, session }] : [];
+    });
+    const sessionRows = [...groupByDirectory(sessions)].flatMap(([path, group]): AgentRow[] => [
+        { type: 'directory', key: path, path, branch: group[0]?.branch ?? null },
+        ...group.map((session): AgentRow => ({
+            type: 'session',
+            key: session.id,
+            session,
+            isLast: session === group.at(-1),
+        })),
+    ]);
+    return [
+        ...addCaption(sessionStrings.needsAnswer, questionRows),
+        ...addCaption(sessionStrings.sessions, sessionRows),
+    ];
+}

@@ -1,0 +1,4 @@
+export type SessionRoutes = {
+    NewSession: undefined;
+    Chat: { sessionId: string };
+};

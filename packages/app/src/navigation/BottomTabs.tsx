@@ -1,0 +1,89 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '@/components/AppText';
+import { GradientFill } from '@/components/GradientFill';
+import { Icon, type IconName } from '@/components/Icon';
+import type { TabRoutes } from './routes';
+
+const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
+    Agents: 'chatbubbles-outline',
+};
+
+export function BottomTabs({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
+    return (
+        <View role="tablist" style={styles.bar}>
+            {state.routes.map((route, index) => {
+                const { title, tabBarBadge } = descriptors[route.key]?.options ?? {};
+                const isSelected = index === state.index;
+                return (
+                    <Pressable
+                        key={route.key}
+                        role="tab"
+                        aria-selected={isSelected}
+                        onPress={() => navigation.navigate(route.name)}
+                        style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+                    >
+                        <View style={styles.pill}>
+                            {isSelected && <GradientFill gradient="accent" />}
+                            <Icon
+                                name={TAB_ICONS[route.name as keyof TabRoutes]}
+                                size={21}
+                                color={isSelected ? 'onAccent' : 'secondaryText'}
+                            />
+                        </View>
+                        <AppText
+                            variant={isSelected ? 'caption' : 'metadata'}
+                            color={isSelected ? 'primaryText' : 'tertiaryText'}
+                            maxFontSizeMultiplier={1.2}
+                        >
+                            {title}
+                        </AppText>
+                        {tabBarBadge !== undefined && (
+                            <View style={styles.badge}>
+                                <AppText variant="caption" color="accent" maxFontSizeMultiplier={1.2}>
+                                    {tabBarBadge}
+                                </AppText>
+                            </View>
+                        )}
+                    </Pressable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+    bar: {
+        flexDirection: 'row',
+        justifyContent: 'center',
+        paddingBottom: runtime.insets.bottom,
+        borderTopWidth: 1,
+        borderColor: theme.colors.border,
+        backgroundColor: theme.colors.bar,
+    },
+    tab: { flex: 1, maxWidth: 120, alignItems: 'center', gap: 2, paddingVertical: 6 },
+    pressed: { opacity: theme.opacity.pressed },
+    pill: {
+        width: 48,
+        height: 32,
+        alignItems: 'center',
+        justifyContent: 'center',
+        overflow: 'hidden',
+        borderRadius: 14,
+    },
+    badge: {
+        position: 'absolute',
+        top: 2,
+        left: '50%',
+        minWidth: 18,
+        alignItems: 'center',
+        marginLeft: theme.spacing.md,
+        paddingHorizontal: theme.spacing.xs,
+        borderRadius: theme.radii.pill,
+        borderWidth: 1,
+        borderColor: theme.colors.accent,
+        backgroundColor: theme.colors.background,
+    },
+}));

@@ -1,0 +1,42 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { pairingScreens } from '@/features/pairing/screens';
+import { sessionScreens } from '@/features/sessions/screens';
+import { ComputerContext, useRuntime } from '@/runtime/runtimeHooks';
+import { appTheme } from '@/theme/appTheme';
+import type { StackRoutes } from './routes';
+import type { ScreenTable } from './screenTable';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const SCREENS: ScreenTable<StackRoutes> = { Tabs: TabNavigator, ...pairingScreens, ...sessionScreens };
+
+const NAVIGATION_THEME: Theme = {
+    ...DarkTheme,
+    colors: { ...DarkTheme.colors, primary: appTheme.colors.accent, background: appTheme.colors.background },
+};
+
+export function RootNavigator(): ReactNode {
+    const computer = useStore(useRuntime().computers.store, (state) => state.computers[0]);
+    return (
+        // The key discards every screen of the previous computer when the selection changes.
+        <ComputerContext key={computer?.fingerprint} value={computer}>
+            <NavigationContainer theme={NAVIGATION_THEME}>
+                <BottomSheetModalProvider>
+                    <Stack.Navigator
+                        initialRouteName={computer ? 'Tabs' : 'Welcome'}
+                        screenOptions={{ headerShown: false }}
+                    >
+                        {Object.entries(SCREENS).map(([name, component]) => (
+                            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+                        ))}
+                    </Stack.Navigator>
+                </BottomSheetModalProvider>
+            </NavigationContainer>
+        </ComputerContext>
+    );
+}

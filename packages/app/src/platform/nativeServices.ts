@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Device from 'expo-device';
+import { Linking } from 'react-native';
+import { createMMKV } from 'react-native-mmkv';
+import type { AppServices } from '@/services';
+import { expoCrypto } from './expoCrypto';
+import { nativeLifecycle } from './nativeLifecycle';
+import { secureStorage } from './secureStorage';
+import { zeroconfDiscovery } from './zeroconfDiscovery';
+
+export function createNativeServices(): AppServices {
+    return {
+        crypto: expoCrypto,
+        createWebSocket: (url) => new WebSocket(url),
+        deviceName: Device.deviceName ?? Device.modelName ?? '',
+        secureStorage,
+        preferenceStorage: AsyncStorage,
+        openCacheStorage: (encryptionKey) => createMMKV({ id: 'cache', encryptionKey, encryptionType: 'AES-256' }),
+        discovery: zeroconfDiscovery,
+        lifecycle: nativeLifecycle,
+        openSystemSettings: () => void Linking.openSettings(),
+    };
+}

@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+import type { KeyValueStorage } from '@/services';
+
+/** Readable while the phone is locked, so that the app can connect in the background. Never part of a backup. */
+const OPTIONS: SecureStore.SecureStoreOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStorage: KeyValueStorage = {
+    getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+    removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

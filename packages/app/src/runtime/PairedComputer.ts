@@ -1,0 +1,93 @@
+import { ComputerConnection, type PairingKeys, type Unsubscribe } from '@sidedesk/client';
+import { formatAddress, type HelloResult, type NetworkAddress } from '@sidedesk/protocol';
+import { createStore, type StoreApi } from 'zustand';
+import { Outbox } from '@/features/chat/Outbox';
+import { createSessionOverview, type SessionOverview } from '@/features/sessions/sessionOverview';
+import type { AppServices, DiscoveredComputer } from '@/services';
+import type { ComputerCache } from './ComputerCache';
+import type { ComputerRecord } from './PairingStorage';
+
+const MAX_ADVERTISED_ADDRESS_COUNT = 4;
+const MAX_STORED_ADDRESS_COUNT = 8;
+
+/** One paired computer: its record, its connection and the state that the daemon pushes. */
+export class PairedComputer {
+    readonly fingerprint: string;
+    readonly record: StoreApi<ComputerRecord>;
+    readonly connection: ComputerConnection;
+    readonly overview: StoreApi<SessionOverview>;
+    readonly outbox: Outbox;
+    /** Only hints: the handshake verifies the computer's key at whichever address answers. */
+    private advertisedAddresses: NetworkAddress[] = [];
+    private stopScan?: Unsubscribe;
+
+    constructor(
+        private readonly services: AppServices,
+        record: ComputerRecord,
+        keys: PairingKeys,
+        readonly cache: ComputerCache,
+    ) {
+        this.fingerprint = record.fingerprint;
+        this.record = createStore(() => record);
+        this.connection = new ComputerConnection({
+            environment: services,
+            keys,
+            getAddresses: () => this.listAddresses(),
+        });
+        this.overview = createSessionOverview(this.connection, cache);
+        this.outbox = new Outbox(this.connection, cache, services.crypto);
+        this.connection.onHello((hello) => this.updateRecord(hello));
+        this.connection.onStatusChange(() => this.updateScan());
+    }
+
+    handleForegroundChange(isForeground: boolean): void {
+        if (!isForeground) {
+            this.cache.flushSnapshots();
+        } else if (this.connection.getStatus() !== 'stopped') {
+            this.connection.connect();
+        }
+        this.updateScan();
+    }
+
+    handleNetworkChange(): void {
+        if (this.connection.getStatus() !== 'stopped') {
+            this.connection.reconnect();
+        }
+    }
+
+    private listAddresses(): NetworkAddress[] {
+        const addresses = [...this.advertisedAddresses, ...this.record.getState().addresses];
+        return [...new Map(addresses.map((address) => [formatAddress(address), address])).values()];
+    }
+
+    private updateRecord({ computerName, daemonVersion, homeDirectory }: HelloResult): void {
+        const addresses = this.listAddresses().slice(0, MAX_STORED_ADDRESS_COUNT);
+        this.record.setState({ name: computerName, daemonVersion, homeDirectory, addresses });
+    }
+
+    /** Looks for a new address while the known ones fail. */
+    private updateScan(): void {
+        if (this.connection.getStatus() === 'unreachable' && this.services.lifecycle.isForeground()) {
+            this.stopScan ??= this.services.discovery.startScan({
+                onComputersChange: (computers) => this.handleDiscovery(computers),
+                // The known addresses are still retried, and the banner already reports the failure.
+                onError: () => undefined,
+            });
+        } else {
+            this.stopScan?.();
+            this.stopScan = undefined;
+        }
+    }
+
+    private handleDiscovery(computers: DiscoveredComputer[]): void {
+        const addresses = computers
+            .filter(({ fingerprint }) => fingerprint === this.fingerprint)
+            .flatMap((computer) => computer.addresses)
+            .slice(0, MAX_ADVERTISED_ADDRESS_COUNT);
+        const knownAddresses = this.listAddresses().map(formatAddress);
+        this.advertisedAddresses = addresses;
+        if (addresses.some((address) => !knownAddresses.includes(formatAddress(address)))) {
+            this.connection.connect();
+        }
+    }
+}

@@ -1,0 +1,50 @@
+import type { ClientEnvironment, Unsubscribe } from '@sidedesk/client';
+import type { NetworkAddress } from '@sidedesk/protocol';
+
+export interface KeyValueStorage {
+    getItem(key: string): Promise<string | null>;
+    setItem(key: string, value: string): Promise<void>;
+    removeItem(key: string): Promise<void>;
+}
+
+/** Synchronous, so that a screen can draw from it in its first render. */
+export interface CacheStorage {
+    getString(key: string): string | undefined;
+    set(key: string, value: string): void;
+    remove(key: string): void;
+    getAllKeys(): string[];
+}
+
+/** An mDNS announcement. Nothing in it is authenticated. */
+export interface DiscoveredComputer {
+    name: string;
+    fingerprint: string;
+    isPairing: boolean;
+    addresses: NetworkAddress[];
+}
+
+export interface DiscoveryListener {
+    onComputersChange: (computers: DiscoveredComputer[]) => void;
+    onError: () => void;
+}
+
+export interface Discovery {
+    startScan(listener: DiscoveryListener): Unsubscribe;
+}
+
+export interface AppLifecycle {
+    isForeground(): boolean;
+    onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
+    onNetworkChange(listener: () => void): Unsubscribe;
+}
+
+/** Everything that the app takes from the device. Each entry point supplies its own implementation. */
+export interface AppServices extends ClientEnvironment {
+    deviceName: string;
+    secureStorage: KeyValueStorage;
+    preferenceStorage: KeyValueStorage;
+    openCacheStorage: (encryptionKey: string) => CacheStorage;
+    discovery: Discovery;
+    lifecycle: AppLifecycle;
+    openSystemSettings: () => void;
+}

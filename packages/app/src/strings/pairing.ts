@@ -1,0 +1,40 @@
+export const pairingStrings = {
+    tagline: 'Your coding agents, terminals and git, away from your desk.',
+    nearbyComputers: 'Computers on this network',
+    searching: 'Looking for your computer…',
+    noComputerFound: 'No computer found — install the agent and keep both on the same Wi-Fi',
+    discoveryFailed:
+        'Sidedesk cannot search this network. Allow Local Network access in Settings, or enter the address.',
+    readyToPair: 'Ready to pair',
+    online: 'Online',
+    commandHint: 'On your computer, run',
+    pairCommand: 'sidedesk pair',
+    enterAddress: 'Enter address manually',
+    addressTitle: 'Enter address',
+    addressDescription: 'Your computer shows its address under the pairing code.',
+    addressLabel: 'Address',
+    addressPlaceholder: '192.168.1.20:7420',
+    addressInvalid: 'Enter a name or IP address, such as 192.168.1.20:7420.',
+    continue: 'Continue',
+    pairTitle: 'Pair',
+    codeHeading: 'Enter the code',
+    formatCodeDescription: (computerName: string): string => `Type the six digits shown on ${computerName}.`,
+    codeLabel: 'Pairing code',
+    checkingCode: 'Checking the code…',
+    formatWrongCode: (attemptCount: number): string =>
+        `Wrong code. ${attemptCount} ${attemptCount === 1 ? 'attempt' : 'attempts'} left.`,
+    wordsHeading: 'Compare the words',
+    wordsDescription: 'Your computer should show the same four words in the same order.',
+    wordsMatch: 'Words match',
+    failedTitle: 'Pairing failed',
+    startOver: 'Start over',
+};
+
+export const pairingErrorStrings = {
+    pairing_attempts_exhausted: 'Too many wrong codes. Run “sidedesk pair” on your computer to start again.',
+    pairing_cancelled: 'Pairing was cancelled. Run “sidedesk pair” on your computer for a new code.',
+    pairing_expired: 'The code expired. Run “sidedesk pair” on your computer for a new one.',
+    pairing_in_progress: 'Another device is pairing with this computer. Try again in a moment.',
+    pairing_not_started: 'This computer is not pairing. Run “sidedesk pair” there for a code.',
+    wrong_code: 'Wrong code.',
+};

@@ -1,0 +1,36 @@
+import type { AgentSession } from '@sidedesk/protocol';
+
+export const sessionStrings = {
+    tabTitle: 'Agents',
+    states: {
+        running: 'Running',
+        waiting: 'Waiting',
+        idle: 'Idle',
+        finished: 'Finished',
+        failed: 'Failed',
+    } satisfies Record<AgentSession['state'], string>,
+    needsAnswer: 'Needs your answer',
+    sessions: 'Sessions',
+    emptyTitle: 'No sessions yet',
+    emptyDescription: 'Start an agent in one of your shared folders. Its questions appear here.',
+    newSession: 'New session',
+    tool: 'Tool',
+    chooseTool: 'Choose a tool',
+    notInstalled: 'Not installed',
+    noAgentTitle: 'No coding agent found',
+    formatNoAgentDescription: (names: string[]): string =>
+        `Install one of these on your computer: ${names.join(', ')}.`,
+    checkAgain: 'Check again',
+    promptPlaceholder: 'What should the agent do?',
+    trustTitle: 'Trust this folder?',
+    formatTrustDescription: (agentName: string, path: string): string =>
+        `${agentName} runs the hooks and settings in ${path} without asking, and can reach files outside it. ` +
+        'Continue only if you trust where this code came from.',
+    trustConfirm: 'Trust and start',
+};
+
+export const sessionErrorStrings = {
+    agent_not_installed: 'That agent is not installed on your computer.',
+    directory_not_trusted: 'Trust this folder to start an agent in it.',
+    shell_timeout: 'The shell on your computer took too long to start. Check its startup files and try again.',
+};
