@@ -1,0 +1,29 @@
+import type { ClientEnvironment } from '@sidedesk/client';
+import type { AppServices } from '@/services';
+import { createFakeDiscovery, type FakeDiscovery } from './createFakeDiscovery';
+import { createFakeLifecycle, type FakeLifecycle } from './createFakeLifecycle';
+import { type BackingStorage, createFakeCacheStorage, createFakeKeyValueStorage } from './fakeStorages';
+
+export interface FakeServiceOptions extends ClientEnvironment {
+    storage: BackingStorage;
+}
+
+export interface FakeServices extends AppServices {
+    discovery: FakeDiscovery;
+    lifecycle: FakeLifecycle;
+}
+
+/** Replaces the phone's native services, in the browser preview and in the app's tests. */
+export function createFakeServices({ storage, crypto, createWebSocket }: FakeServiceOptions): FakeServices {
+    return {
+        crypto,
+        createWebSocket,
+        deviceName: 'Preview phone',
+        secureStorage: createFakeKeyValueStorage(storage, 'secure/'),
+        preferenceStorage: createFakeKeyValueStorage(storage, 'preferences/'),
+        openCacheStorage: () => createFakeCacheStorage(storage, 'cache/'),
+        discovery: createFakeDiscovery(),
+        lifecycle: createFakeLifecycle(),
+        openSystemSettings: () => console.info('A phone would open its Settings app now.'),
+    };
+}

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { type ModelApi, type ModelReply, writeEventStream } from './modelApi';
+
+const SHELL_TOOL_NAME = 'Bash';
+const USAGE = { input_tokens: 10, output_tokens: 10 };
+
+function describeContent(reply: ModelReply): { block: object; delta: object; stopReason: string } {
+    if ('text' in reply) {
+        return {
+            block: { type: 'text', text: '' },
+            delta: { type: 'text_delta', text: reply.text },
+            stopReason: 'end_turn',
+        };
+    }
+    return {
+        block: { type: 'tool_use', id: `toolu_${randomUUID()}`, name: SHELL_TOOL_NAME, input: {} },
+        delta: { type: 'input_json_delta', partial_json: JSON.stringify({ command: reply.command }) },
+        stopReason: 'tool_use',
+    };
+}
+
+export const anthropicApi: ModelApi = {
+    pathPattern: /^\/v1\/messages(\?|$)/,
+    shellToolName: SHELL_TOOL_NAME,
+    writeReply: (response, reply) => {
+        const { block, delta, stopReason } = describeContent(reply);
+        const message = { id: `msg_${randomUUID()}`, type: 'message', role: 'assistant', model: 'fake', content: [] };
+        writeEventStream(response, [
+            { type: 'message_start', message: { ...message, usage: USAGE } },
+            { type: 'content_block_start', index: 0, content_block: block },
+            { type: 'content_block_delta', index: 0, delta },
+            { type: 'content_block_stop', index: 0 },
+            { type: 'message_delta', delta: { stop_reason: stopReason }, usage: USAGE },
+            { type: 'message_stop' },
+        ]);
+    },
+};

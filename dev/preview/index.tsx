@@ -1,0 +1,25 @@
+/** The entry point of the browser preview. */
+import '@/theme/configureTheme';
+import { createFakeServices } from '@sidedesk/fakes/app/createFakeServices';
+import { expoCrypto } from '@/platform/expoCrypto';
+import { registerApp } from '@/registerApp';
+import type { DiscoveredComputer } from '@/services';
+
+const fakeServices = createFakeServices({
+    storage: localStorage,
+    crypto: expoCrypto,
+    createWebSocket: (url) => new WebSocket(url),
+});
+
+// A browser cannot use mDNS, so `npm run dev` passes in its daemon's announcement.
+const announcementJson = process.env.EXPO_PUBLIC_DISCOVERED_COMPUTER;
+if (announcementJson) {
+    fakeServices.discovery.announceComputers([JSON.parse(announcementJson) as DiscoveredComputer]);
+}
+
+document.addEventListener('visibilitychange', () => fakeServices.lifecycle.setForeground(!document.hidden));
+
+// The end-to-end tests and the browser console control the fakes through this global.
+Object.assign(globalThis, { fakeServices });
+
+registerApp(fakeServices);
