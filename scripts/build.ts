@@ -4,12 +4,20 @@ import { REPOSITORY_DIRECTORY } from '@sidedesk/stack/stackLayout';
 import { build } from 'esbuild';
 
 /** Packages that load native add-ons or other files from their own directory. */
-const EXTERNAL_PACKAGES = ['@homebridge/ciao', 'better-sqlite3', 'pino'];
+const EXTERNAL_PACKAGES = [
+    '@homebridge/ciao',
+    '@parcel/watcher',
+    'better-sqlite3',
+    'node-pty',
+    'pino',
+    'systeminformation',
+];
 
-async function buildProgram(packageName: string): Promise<void> {
+async function buildProgram(packageName: string, entryPoints: string[]): Promise<void> {
     await build({
         absWorkingDir: join(REPOSITORY_DIRECTORY, 'packages', packageName),
-        entryPoints: ['src/main.ts'],
+        entryPoints,
+        entryNames: '[name]',
         // Old chunks are kept, because a running program may still load them.
         outdir: 'dist',
         bundle: true,
@@ -25,4 +33,4 @@ async function buildProgram(packageName: string): Promise<void> {
     });
 }
 
-await buildProgram('daemon');
+await buildProgram('daemon', ['src/main.ts', 'src/syntax/highlightWorker.ts']);

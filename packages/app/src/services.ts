@@ -46,5 +46,8 @@ export interface AppServices extends ClientEnvironment {
     openCacheStorage: (encryptionKey: string) => CacheStorage;
     discovery: Discovery;
     lifecycle: AppLifecycle;
+    clipboard: { readText: () => Promise<string>; writeText: (text: string) => Promise<unknown> };
+    /** Opens an `http` or `https` URL in the browser, and ignores any other. */
+    openWebLink: (url: string) => void;
     openSystemSettings: () => void;
 }

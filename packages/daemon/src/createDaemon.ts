@@ -13,6 +13,7 @@ import { createSessionFeature } from './sessions/sessionFeature';
 import { SharedDirectories } from './sharing/SharedDirectories';
 import { createSharingFeature } from './sharing/sharingFeature';
 import { openDatabase } from './storage/openDatabase';
+import { SyntaxHighlighter } from './syntax/SyntaxHighlighter';
 import { ChildProcesses } from './system/ChildProcesses';
 import { LoginShell } from './system/LoginShell';
 import { DeviceConnections } from './transport/DeviceConnections';
@@ -44,6 +45,7 @@ function createContext(options: DaemonOptions, limits: DaemonLimits): DaemonCont
         sharedDirectories: new SharedDirectories(database, stateDirectory),
         loginShell: new LoginShell(options.environment, limits.shellProbeTimeoutMs, logger),
         childProcesses: new ChildProcesses(database),
+        highlighter: new SyntaxHighlighter(logger),
     };
 }
 
@@ -55,6 +57,7 @@ async function startServices(options: DaemonOptions, cleanups: Cleanup[]): Promi
     cleanups.push(() => context.database.close());
     cleanups.push(() => context.childProcesses.terminateAll());
     cleanups.push(() => context.loginShell.stop());
+    cleanups.push(() => context.highlighter.stop());
     await context.childProcesses.terminateOrphans();
 
     const identity = await loadIdentity(context.database);

@@ -1,6 +1,7 @@
 import type { Database } from 'better-sqlite3';
 import type { Logger } from 'pino';
 import type { SharedDirectories } from './sharing/SharedDirectories';
+import type { SyntaxHighlighter } from './syntax/SyntaxHighlighter';
 import type { ChildProcesses } from './system/ChildProcesses';
 import type { LoginShell } from './system/LoginShell';
 import type { DeviceConnections } from './transport/DeviceConnections';
@@ -16,4 +17,5 @@ export interface DaemonContext {
     sharedDirectories: SharedDirectories;
     loginShell: LoginShell;
     childProcesses: ChildProcesses;
+    highlighter: SyntaxHighlighter;
 }

@@ -15,3 +15,5 @@ export * from './features/pairing';
 export * from './features/questions';
 export * from './features/sessions';
 export * from './features/sharing';
+export * from './features/syntax';
+export { TRANSFER_CHUNK_BYTES } from './methodDefinition';

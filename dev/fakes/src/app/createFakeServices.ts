@@ -15,6 +15,7 @@ export interface FakeServices extends AppServices {
 
 /** Replaces the phone's native services, in the browser preview and in the app's tests. */
 export function createFakeServices({ storage, crypto, createWebSocket }: FakeServiceOptions): FakeServices {
+    let clipboardText = '';
     return {
         crypto,
         createWebSocket,
@@ -24,6 +25,8 @@ export function createFakeServices({ storage, crypto, createWebSocket }: FakeSer
         openCacheStorage: () => createFakeCacheStorage(storage, 'cache/'),
         discovery: createFakeDiscovery(),
         lifecycle: createFakeLifecycle(),
+        clipboard: { readText: async () => clipboardText, writeText: async (text) => (clipboardText = text) },
+        openWebLink: (url) => console.info(`A phone would open ${url} now.`),
         openSystemSettings: () => console.info('A phone would open its Settings app now.'),
     };
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Clipboard from 'expo-clipboard';
 import * as Device from 'expo-device';
 import { Linking } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
@@ -7,6 +8,12 @@ import { expoCrypto } from './expoCrypto';
 import { nativeLifecycle } from './nativeLifecycle';
 import { secureStorage } from './secureStorage';
 import { zeroconfDiscovery } from './zeroconfDiscovery';
+
+function openWebLink(url: string): void {
+    if (/^https?:\/\//i.test(url)) {
+        void Linking.openURL(url);
+    }
+}
 
 export function createNativeServices(): AppServices {
     return {
@@ -18,6 +25,8 @@ export function createNativeServices(): AppServices {
         openCacheStorage: (encryptionKey) => createMMKV({ id: 'cache', encryptionKey, encryptionType: 'AES-256' }),
         discovery: zeroconfDiscovery,
         lifecycle: nativeLifecycle,
+        clipboard: { readText: () => Clipboard.getStringAsync(), writeText: (text) => Clipboard.setStringAsync(text) },
+        openWebLink,
         openSystemSettings: () => void Linking.openSettings(),
     };
 }

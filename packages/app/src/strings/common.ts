@@ -2,6 +2,7 @@ export const commonStrings = {
     appName: 'Sidedesk',
     back: 'Back',
     cancel: 'Cancel',
+    clear: 'Clear',
     close: 'Close',
     loading: 'Loading',
     retry: 'Retry',

@@ -39,6 +39,12 @@ export const appTheme = {
     fonts,
     colors,
     tones,
+    syntax: { keyword: '#5FA8FF', string: '#50C878', comment: '#8A969E', number: '#FFD17A', function: '#F6C96F' },
+    diff: {
+        add: { line: 'rgba(80, 200, 120, 0.16)', range: 'rgba(80, 200, 120, 0.23)' },
+        del: { line: 'rgba(239, 61, 61, 0.16)', range: 'rgba(239, 61, 61, 0.23)' },
+        ctx: { line: 'transparent', range: 'transparent' },
+    },
     gradients: {
         accent: ['#FFD77A', '#FFAF2E', '#D77A00'],
         cardHighlight: ['rgba(255, 255, 255, 0.045)', 'rgba(255, 255, 255, 0)', 'rgba(255, 255, 255, 0)'],
