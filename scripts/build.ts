@@ -2,6 +2,7 @@
 import { join } from 'node:path';
 import { REPOSITORY_DIRECTORY } from '@sidedesk/stack/stackLayout';
 import { build } from 'esbuild';
+import { buildWebViewPages } from './buildWebViewPages';
 
 /** Packages that load native add-ons or other files from their own directory. */
 const EXTERNAL_PACKAGES = [
@@ -34,3 +35,4 @@ async function buildProgram(packageName: string, entryPoints: string[]): Promise
 }
 
 await buildProgram('daemon', ['src/main.ts', 'src/syntax/highlightWorker.ts']);
+await buildWebViewPages();

@@ -4,6 +4,7 @@ import { createFakeServices } from '@sidedesk/fakes/app/createFakeServices';
 import { expoCrypto } from '@/platform/expoCrypto';
 import { registerApp } from '@/registerApp';
 import type { DiscoveredComputer } from '@/services';
+import { IframeHtmlView } from './IframeHtmlView';
 
 const fakeServices = createFakeServices({
     storage: localStorage,
@@ -22,4 +23,4 @@ document.addEventListener('visibilitychange', () => fakeServices.lifecycle.setFo
 // The end-to-end tests and the browser console control the fakes through this global.
 Object.assign(globalThis, { fakeServices });
 
-registerApp(fakeServices);
+registerApp({ ...fakeServices, HtmlView: IframeHtmlView });

@@ -9,6 +9,8 @@ import { LOOPBACK_HOST } from '@sidedesk/fakes/loopback';
 import { getErrorMessage } from '@sidedesk/protocol';
 import { startDevDaemon } from './devDaemon';
 import { type MetroServer, startMetro } from './metroServer';
+import { startSampleCiProviders } from './sampleCiProviders';
+import { addSampleDevServer } from './sampleDevServer';
 import { DEV_PORTS, DEV_STATE_DIRECTORY, REPOSITORY_DIRECTORY } from './stackLayout';
 
 const runningServices: { stop: () => unknown }[] = [];
@@ -51,6 +53,8 @@ function offerPairingCodes(control: ControlClient): void {
 async function startStack(isOnLan: boolean): Promise<void> {
     mkdirSync(DEV_STATE_DIRECTORY, { recursive: true });
     const { control } = registerService(await startDevDaemon(isOnLan));
+    await addSampleDevServer(control);
+    registerService(await startSampleCiProviders(control));
     const { computerName, fingerprint } = await control.sendRequest('status.get');
     const addresses = [{ host: LOOPBACK_HOST, port: DEV_PORTS.daemon }];
 

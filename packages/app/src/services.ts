@@ -1,5 +1,8 @@
 import type { ClientEnvironment, Unsubscribe } from '@sidedesk/client';
 import type { NetworkAddress } from '@sidedesk/protocol';
+import type { ComponentType } from 'react';
+import type { HtmlViewProps } from './features/files/htmlView';
+import type { PhotoPicker } from './features/photos/photoPicker';
 
 export interface KeyValueStorage {
     getItem(key: string): Promise<string | null>;
@@ -46,6 +49,8 @@ export interface AppServices extends ClientEnvironment {
     openCacheStorage: (encryptionKey: string) => CacheStorage;
     discovery: Discovery;
     lifecycle: AppLifecycle;
+    photoPicker: PhotoPicker;
+    HtmlView: ComponentType<HtmlViewProps>;
     clipboard: { readText: () => Promise<string>; writeText: (text: string) => Promise<unknown> };
     /** Opens an `http` or `https` URL in the browser, and ignores any other. */
     openWebLink: (url: string) => void;

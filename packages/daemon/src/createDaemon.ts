@@ -1,14 +1,17 @@
 import { mkdirSync, realpathSync } from 'node:fs';
 import { PROTOCOL_VERSION } from '@sidedesk/protocol';
-import { AgentCatalog } from './agents/AgentCatalog';
+import { createCiFeature } from './ci/ciFeature';
 import { startControlServer } from './control/controlServer';
 import { createStatusControlHandlers } from './control/statusControlHandlers';
 import type { DaemonContext } from './daemonContext';
 import { type DaemonLimits, type DaemonOptions, DEFAULT_LIMITS } from './daemonOptions';
+import { createFileFeature } from './files/fileFeature';
+import { createGitFeature } from './git/gitFeature';
 import { DeviceStore } from './pairing/DeviceStore';
 import { loadIdentity } from './pairing/identity';
 import { createPairingControlHandlers } from './pairing/pairingControlHandlers';
 import { PairingService } from './pairing/PairingService';
+import { createProcessFeature } from './processes/processFeature';
 import { createSessionFeature } from './sessions/sessionFeature';
 import { SharedDirectories } from './sharing/SharedDirectories';
 import { createSharingFeature } from './sharing/sharingFeature';
@@ -16,6 +19,7 @@ import { openDatabase } from './storage/openDatabase';
 import { SyntaxHighlighter } from './syntax/SyntaxHighlighter';
 import { ChildProcesses } from './system/ChildProcesses';
 import { LoginShell } from './system/LoginShell';
+import { createTerminalFeature } from './terminal/terminalFeature';
 import { DeviceConnections } from './transport/DeviceConnections';
 import { startDeviceListener } from './transport/deviceListener';
 import { FrameDispatcher } from './transport/FrameDispatcher';
@@ -41,6 +45,7 @@ function createContext(options: DaemonOptions, limits: DaemonLimits): DaemonCont
         database,
         logger,
         getTime,
+        limits,
         connections: new DeviceConnections(),
         sharedDirectories: new SharedDirectories(database, stateDirectory),
         loginShell: new LoginShell(options.environment, limits.shellProbeTimeoutMs, logger),
@@ -63,10 +68,14 @@ async function startServices(options: DaemonOptions, cleanups: Cleanup[]): Promi
     const identity = await loadIdentity(context.database);
     const devices = new DeviceStore(context);
     const pairing = new PairingService({ identity, devices, computerName, limits, getTime: options.getTime });
-    const agentCatalog = new AgentCatalog(options.agents, context.loginShell);
     const sharing = createSharingFeature(context);
-    const sessions = createSessionFeature(context, agentCatalog);
-    cleanups.push(sessions.stop);
+    const sessions = createSessionFeature(context, options.agents);
+    const ci = createCiFeature(context);
+    const files = createFileFeature(context);
+    const git = createGitFeature(context);
+    const processes = createProcessFeature(context);
+    const terminal = createTerminalFeature(context, sessions.agentCatalog);
+    cleanups.push(sessions.stop, terminal.stop, processes.stop, git.stop, files.stop, ci.stop);
 
     const dispatcher = new FrameDispatcher(
         context,
@@ -78,10 +87,22 @@ async function startServices(options: DaemonOptions, cleanups: Cleanup[]): Promi
                 homeDirectory,
                 ...sessions.getOverview(),
             }),
+            ...ci.requestHandlers,
+            ...files.requestHandlers,
+            ...git.requestHandlers,
+            ...processes.requestHandlers,
+            ...terminal.requestHandlers,
             ...sessions.requestHandlers,
             ...sharing.requestHandlers,
         },
-        { ...sessions.eventHandlers },
+        {
+            ...ci.eventHandlers,
+            ...files.eventHandlers,
+            ...git.eventHandlers,
+            ...processes.eventHandlers,
+            ...terminal.eventHandlers,
+            ...sessions.eventHandlers,
+        },
     );
     const listener = await startDeviceListener({
         host,
@@ -96,6 +117,9 @@ async function startServices(options: DaemonOptions, cleanups: Cleanup[]): Promi
     const controlServer = await startControlServer(context.stateDirectory, {
         ...createStatusControlHandlers(context, { computerName, fingerprint: identity.fingerprint, host, port }),
         ...createPairingControlHandlers(pairing, devices, context.connections),
+        ...ci.controlHandlers,
+        ...processes.controlHandlers,
+        ...sessions.controlHandlers,
         ...sharing.controlHandlers,
     });
     cleanups.push(controlServer.stop);

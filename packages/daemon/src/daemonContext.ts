@@ -1,5 +1,6 @@
 import type { Database } from 'better-sqlite3';
 import type { Logger } from 'pino';
+import type { DaemonLimits } from './daemonOptions';
 import type { SharedDirectories } from './sharing/SharedDirectories';
 import type { SyntaxHighlighter } from './syntax/SyntaxHighlighter';
 import type { ChildProcesses } from './system/ChildProcesses';
@@ -13,6 +14,7 @@ export interface DaemonContext {
     database: Database;
     logger: Logger;
     getTime: () => number;
+    limits: DaemonLimits;
     connections: DeviceConnections;
     sharedDirectories: SharedDirectories;
     loginShell: LoginShell;

@@ -7,6 +7,10 @@ export const DEFAULT_LIMITS = {
     maxHandshakesPerAddress: 4,
     maxHandshakes: 32,
     maxFailedHandshakesPerMinute: 30,
+    agentIdleTimeoutMs: 15 * 60_000,
+    ciRequestTimeoutMs: 20_000,
+    gitCommitTimeoutMs: 10 * 60_000,
+    gitPushTimeoutMs: 2 * 60_000,
     shellProbeTimeoutMs: 30_000,
     pairingCodeLifetimeMs: PAIRING_CODE_LIFETIME_MS,
 };

@@ -1,15 +1,25 @@
 import type { z } from 'zod';
 import { agentMethods } from './features/agents';
+import { ciDeviceEvents, ciEvents, ciMethods } from './features/ci';
 import { connectionEvents, connectionMethods } from './features/connection';
+import { fileDeviceEvents, fileEvents, fileMethods } from './features/files';
+import { gitDeviceEvents, gitEvents, gitMethods } from './features/git';
+import { processDeviceEvents, processEvents, processMethods } from './features/processes';
 import { questionEvents, questionMethods } from './features/questions';
 import { sessionDeviceEvents, sessionEvents, sessionMethods } from './features/sessions';
 import { sharingEvents, sharingMethods } from './features/sharing';
+import { terminalDeviceEvents, terminalEvents, terminalMethods } from './features/terminal';
 
 /** Requests from a device to the daemon. */
 export const methods = {
     ...agentMethods,
     ...connectionMethods,
     ...questionMethods,
+    ...ciMethods,
+    ...fileMethods,
+    ...gitMethods,
+    ...processMethods,
+    ...terminalMethods,
     ...sessionMethods,
     ...sharingMethods,
 };
@@ -18,12 +28,22 @@ export const methods = {
 export const daemonEvents = {
     ...connectionEvents,
     ...questionEvents,
+    ...ciEvents,
+    ...fileEvents,
+    ...gitEvents,
+    ...processEvents,
+    ...terminalEvents,
     ...sessionEvents,
     ...sharingEvents,
 };
 
 /** Events from a device to the daemon. They have no reply and are never resent. */
 export const deviceEvents = {
+    ...ciDeviceEvents,
+    ...fileDeviceEvents,
+    ...gitDeviceEvents,
+    ...processDeviceEvents,
+    ...terminalDeviceEvents,
     ...sessionDeviceEvents,
 };
 

@@ -1,16 +1,26 @@
 import { z } from 'zod';
 import { agentErrorCodes } from './features/agents';
+import { ciErrorCodes } from './features/ci';
 import { connectionErrorCodes } from './features/connection';
+import { fileErrorCodes } from './features/files';
+import { gitErrorCodes } from './features/git';
 import { pairingErrorCodes } from './features/pairing';
+import { processErrorCodes } from './features/processes';
 import { questionErrorCodes } from './features/questions';
 import { sessionErrorCodes } from './features/sessions';
 import { sharingErrorCodes } from './features/sharing';
+import { terminalErrorCodes } from './features/terminal';
 
 export const errorCodeSchema = z.enum([
     ...agentErrorCodes,
     ...connectionErrorCodes,
     ...pairingErrorCodes,
     ...questionErrorCodes,
+    ...ciErrorCodes,
+    ...fileErrorCodes,
+    ...gitErrorCodes,
+    ...processErrorCodes,
+    ...terminalErrorCodes,
     ...sessionErrorCodes,
     ...sharingErrorCodes,
 ]);

@@ -2,6 +2,8 @@ import type { ClientEnvironment } from '@sidedesk/client';
 import type { AppServices } from '@/services';
 import { createFakeDiscovery, type FakeDiscovery } from './createFakeDiscovery';
 import { createFakeLifecycle, type FakeLifecycle } from './createFakeLifecycle';
+import { createFakePhotoPicker, type FakePhotoPicker } from './createFakePhotoPicker';
+import { FakeHtmlView } from './FakeHtmlView';
 import { type BackingStorage, createFakeCacheStorage, createFakeKeyValueStorage } from './fakeStorages';
 
 export interface FakeServiceOptions extends ClientEnvironment {
@@ -11,6 +13,7 @@ export interface FakeServiceOptions extends ClientEnvironment {
 export interface FakeServices extends AppServices {
     discovery: FakeDiscovery;
     lifecycle: FakeLifecycle;
+    photoPicker: FakePhotoPicker;
 }
 
 /** Replaces the phone's native services, in the browser preview and in the app's tests. */
@@ -25,6 +28,8 @@ export function createFakeServices({ storage, crypto, createWebSocket }: FakeSer
         openCacheStorage: () => createFakeCacheStorage(storage, 'cache/'),
         discovery: createFakeDiscovery(),
         lifecycle: createFakeLifecycle(),
+        photoPicker: createFakePhotoPicker(),
+        HtmlView: FakeHtmlView,
         clipboard: { readText: async () => clipboardText, writeText: async (text) => (clipboardText = text) },
         openWebLink: (url) => console.info(`A phone would open ${url} now.`),
         openSystemSettings: () => console.info('A phone would open its Settings app now.'),

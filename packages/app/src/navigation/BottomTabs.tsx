@@ -9,6 +9,10 @@ import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
     Agents: 'chatbubbles-outline',
+    Terminal: 'terminal-outline',
+    Git: 'git-branch-outline',
+    Files: 'folder-outline',
+    More: 'ellipsis-horizontal',
 };
 
 export function BottomTabs({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {

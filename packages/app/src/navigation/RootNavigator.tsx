@@ -3,7 +3,11 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { ciScreens } from '@/features/ci/screens';
+import { fileScreens } from '@/features/files/screens';
+import { gitScreens } from '@/features/git/screens';
 import { pairingScreens } from '@/features/pairing/screens';
+import { processScreens } from '@/features/processes/screens';
 import { sessionScreens } from '@/features/sessions/screens';
 import { ComputerContext, useRuntime } from '@/runtime/runtimeHooks';
 import { appTheme } from '@/theme/appTheme';
@@ -13,7 +17,15 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
-const SCREENS: ScreenTable<StackRoutes> = { Tabs: TabNavigator, ...pairingScreens, ...sessionScreens };
+const SCREENS: ScreenTable<StackRoutes> = {
+    Tabs: TabNavigator,
+    ...pairingScreens,
+    ...ciScreens,
+    ...fileScreens,
+    ...gitScreens,
+    ...processScreens,
+    ...sessionScreens,
+};
 
 const NAVIGATION_THEME: Theme = {
     ...DarkTheme,

@@ -1,9 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { FilesScreen } from '@/features/files/FilesScreen';
+import { GitScreen } from '@/features/git/GitScreen';
+import { MoreScreen } from '@/features/more/MoreScreen';
 import { AgentsScreen } from '@/features/sessions/AgentsScreen';
+import { TerminalScreen } from '@/features/terminal/TerminalScreen';
 import { useComputer } from '@/runtime/runtimeHooks';
+import { fileStrings } from '@/strings/files';
+import { gitStrings } from '@/strings/git';
+import { moreStrings } from '@/strings/more';
 import { sessionStrings } from '@/strings/sessions';
+import { terminalStrings } from '@/strings/terminal';
 import { BottomTabs } from './BottomTabs';
 import type { TabRoutes } from './routes';
 
@@ -18,6 +26,10 @@ export function TabNavigator(): ReactNode {
                 component={AgentsScreen}
                 options={{ title: sessionStrings.tabTitle, tabBarBadge: questionCount || undefined }}
             />
+            <Tab.Screen name="Terminal" component={TerminalScreen} options={{ title: terminalStrings.title }} />
+            <Tab.Screen name="Git" component={GitScreen} options={{ title: gitStrings.title }} />
+            <Tab.Screen name="Files" component={FilesScreen} options={{ title: fileStrings.title }} />
+            <Tab.Screen name="More" component={MoreScreen} options={{ title: moreStrings.title }} />
         </Tab.Navigator>
     );
 }

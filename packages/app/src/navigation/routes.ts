@@ -1,12 +1,26 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { TerminalPurpose } from '@sidedesk/protocol';
+import type { CiRoutes } from '@/features/ci/routes';
+import type { FileRoutes } from '@/features/files/routes';
+import type { GitRoutes } from '@/features/git/routes';
 import type { PairingRoutes } from '@/features/pairing/routes';
+import type { ProcessRoutes } from '@/features/processes/routes';
 import type { SessionRoutes } from '@/features/sessions/routes';
 
 export type TabRoutes = {
     Agents: undefined;
+    Terminal: { purpose?: TerminalPurpose; terminalId?: string } | undefined;
+    Git: undefined;
+    Files: undefined;
+    More: undefined;
 };
 
-export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & PairingRoutes & SessionRoutes;
+export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & PairingRoutes &
+    CiRoutes &
+    FileRoutes &
+    GitRoutes &
+    ProcessRoutes &
+    SessionRoutes;
 
 declare global {
     namespace ReactNavigation {

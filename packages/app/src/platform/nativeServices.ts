@@ -5,7 +5,9 @@ import { Linking } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import type { AppServices } from '@/services';
 import { expoCrypto } from './expoCrypto';
+import { NativeHtmlView } from './NativeHtmlView';
 import { nativeLifecycle } from './nativeLifecycle';
+import { nativePhotoPicker } from './nativePhotoPicker';
 import { secureStorage } from './secureStorage';
 import { zeroconfDiscovery } from './zeroconfDiscovery';
 
@@ -25,6 +27,8 @@ export function createNativeServices(): AppServices {
         openCacheStorage: (encryptionKey) => createMMKV({ id: 'cache', encryptionKey, encryptionType: 'AES-256' }),
         discovery: zeroconfDiscovery,
         lifecycle: nativeLifecycle,
+        photoPicker: nativePhotoPicker,
+        HtmlView: NativeHtmlView,
         clipboard: { readText: () => Clipboard.getStringAsync(), writeText: (text) => Clipboard.setStringAsync(text) },
         openWebLink,
         openSystemSettings: () => void Linking.openSettings(),

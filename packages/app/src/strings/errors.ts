@@ -1,13 +1,23 @@
 import { type ErrorCode, toProtocolError } from '@sidedesk/protocol';
+import { ciErrorStrings } from './ci';
 import { connectionErrorStrings } from './connection';
+import { fileErrorStrings } from './files';
+import { gitErrorStrings } from './git';
 import { pairingErrorStrings } from './pairing';
+import { processErrorStrings } from './processes';
 import { questionErrorStrings } from './questions';
 import { sessionErrorStrings } from './sessions';
+import { terminalErrorStrings } from './terminal';
 
 export const errorStrings: Record<ErrorCode, string> = {
     ...connectionErrorStrings,
     ...pairingErrorStrings,
     ...questionErrorStrings,
+    ...ciErrorStrings,
+    ...fileErrorStrings,
+    ...gitErrorStrings,
+    ...processErrorStrings,
+    ...terminalErrorStrings,
     ...sessionErrorStrings,
 };
 

@@ -38,6 +38,15 @@ export class AgentCatalog {
         return { definition, executablePath };
     }
 
+    /** The command that runs the agent's own interface in a terminal, or signs in to it. */
+    async getTerminalCommand(
+        agentId: string,
+        purpose: 'agent' | 'signIn',
+    ): Promise<{ name: string; command: string; args: string[] }> {
+        const { definition, executablePath } = await this.getInstalledAgent(agentId);
+        return { name: definition.name, command: executablePath, args: definition.terminalArguments?.[purpose] ?? [] };
+    }
+
     private async findExecutable({ command }: AgentDefinition): Promise<string | null> {
         const { PATH } = await this.loginShell.getEnvironment();
         return which(command, { path: PATH, nothrow: true });

@@ -51,6 +51,7 @@ export interface AgentDefinition {
     /** An absolute path, or a name on the login shell's PATH. */
     command: string;
     getArguments: (conversationId?: string) => string[];
+    terminalArguments?: { agent?: string[]; signIn?: string[] };
     environment?: NodeJS.ProcessEnv;
     /** Drivers load on first use, which keeps their libraries out of the daemon's start time and idle memory. */
     loadDriver: () => Promise<AgentDriverClass>;

@@ -1,7 +1,11 @@
 import { Command } from 'commander';
 import { DAEMON_VERSION } from '../version';
+import { createAgentsCommand } from './agentsCommand';
+import { createCiCommand } from './ciCommand';
 import { createCliContext } from './cliContext';
 import { createDevicesCommand } from './devicesCommand';
+import { createDevServersCommand } from './devServersCommand';
+import { createHooksCommand } from './hooksCommand';
 import { createPairCommand } from './pairCommand';
 import { createShareCommand } from './shareCommand';
 import { createStartCommand } from './startCommand';
@@ -16,5 +20,9 @@ export function createProgram(environment: NodeJS.ProcessEnv): Command {
         .addCommand(createStatusCommand(context))
         .addCommand(createPairCommand(context))
         .addCommand(createDevicesCommand(context))
-        .addCommand(createShareCommand(context));
+        .addCommand(createShareCommand(context))
+        .addCommand(createAgentsCommand(context))
+        .addCommand(createHooksCommand(context))
+        .addCommand(createDevServersCommand(context))
+        .addCommand(createCiCommand(context));
 }

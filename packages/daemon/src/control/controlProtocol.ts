@@ -1,11 +1,19 @@
 /** The CLI sends one JSON line; the daemon replies with progress lines and one result or error line. */
 import { createHash } from 'node:crypto';
 import { join } from 'node:path';
+import type { CiControlHandlers } from '../ci/ciFeature';
 import type { PairingControlHandlers } from '../pairing/pairingControlHandlers';
+import type { ProcessControlHandlers } from '../processes/processFeature';
+import type { SessionControlHandlers } from '../sessions/sessionFeature';
 import type { SharingControlHandlers } from '../sharing/sharingFeature';
 import type { StatusControlHandlers } from './statusControlHandlers';
 
-export type ControlHandlers = PairingControlHandlers & SharingControlHandlers & StatusControlHandlers;
+export type ControlHandlers = PairingControlHandlers &
+    CiControlHandlers &
+    ProcessControlHandlers &
+    SessionControlHandlers &
+    SharingControlHandlers &
+    StatusControlHandlers;
 export type ControlMethod = keyof ControlHandlers;
 
 export interface ControlRequestLine {

@@ -8,7 +8,8 @@ import type {
     sessionDeviceEvents,
     sessionMethods,
 } from '@sidedesk/protocol';
-import type { AgentCatalog } from '../agents/AgentCatalog';
+import { AgentCatalog } from '../agents/AgentCatalog';
+import type { AgentDefinition } from '../agents/agentDriver';
 import type { DaemonContext } from '../daemonContext';
 import type { EventHandlers, RequestHandlers } from '../transport/handlers';
 import { deriveTopic } from './deriveTopic';
@@ -20,7 +21,11 @@ import { SessionController } from './SessionController';
 import type { SessionServices } from './sessionServices';
 import { SessionStore } from './SessionStore';
 
+export type SessionControlHandlers = object;
+
 export interface SessionFeature {
+    agentCatalog: AgentCatalog;
+    controlHandlers: SessionControlHandlers;
     requestHandlers: RequestHandlers<typeof agentMethods & typeof questionMethods & typeof sessionMethods>;
     eventHandlers: EventHandlers<typeof sessionDeviceEvents>;
     getOverview: () => Pick<HelloResult, 'sessions' | 'pendingQuestions'>;
@@ -48,7 +53,8 @@ async function prepareSession(services: SessionServices, params: MethodParams<'s
     };
 }
 
-export function createSessionFeature(context: DaemonContext, agentCatalog: AgentCatalog): SessionFeature {
+export function createSessionFeature(context: DaemonContext, agents: AgentDefinition[]): SessionFeature {
+    const agentCatalog = new AgentCatalog(agents, context.loginShell);
     const sessionStore = new SessionStore(context.database);
     const messageStore = new MessageStore(context.database);
     const questionStore = new QuestionStore(context.database);
@@ -68,6 +74,8 @@ export function createSessionFeature(context: DaemonContext, agentCatalog: Agent
         .forEach(({ id }) => getController(id).recoverInterruptedTurn());
 
     return {
+        agentCatalog,
+        controlHandlers: {},
         requestHandlers: {
             'agent.list': async () => ({ agents: await agentCatalog.listAgents() }),
             'session.start': async (params) => {

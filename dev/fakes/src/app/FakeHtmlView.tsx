@@ -1,0 +1,3 @@
+export function FakeHtmlView(): null {
+    return null;
+}

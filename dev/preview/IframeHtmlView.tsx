@@ -1,0 +1,3 @@
+export function IframeHtmlView(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export type CiRoutes = {
+    Pipelines: undefined;
+};

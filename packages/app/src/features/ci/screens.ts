@@ -1,0 +1,4 @@
+import type { ScreenTable } from '@/navigation/screenTable';
+import type { CiRoutes } from './routes';
+
+export const ciScreens: ScreenTable<CiRoutes> = { Pipelines: () => null };

@@ -1,0 +1,3 @@
+export type FileRoutes = {
+    File: { path: string };
+};

@@ -1,0 +1,3 @@
+export type ProcessRoutes = {
+    Processes: undefined;
+};

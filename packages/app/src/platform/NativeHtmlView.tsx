@@ -1,0 +1,3 @@
+export function NativeHtmlView(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+import type { PhotoPicker } from '@/features/photos/photoPicker';
+
+export const nativePhotoPicker: PhotoPicker = {};

@@ -1,0 +1,5 @@
+export const ciStrings = {
+    title: 'CI/CD',
+};
+
+export const ciErrorStrings = {};

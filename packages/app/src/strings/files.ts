@@ -1,0 +1,5 @@
+export const fileStrings = {
+    title: 'Files',
+};
+
+export const fileErrorStrings = {};

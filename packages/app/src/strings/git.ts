@@ -1,0 +1,5 @@
+export const gitStrings = {
+    title: 'Git',
+};
+
+export const gitErrorStrings = {};

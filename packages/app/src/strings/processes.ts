@@ -1,0 +1,5 @@
+export const processStrings = {
+    title: 'Processes',
+};
+
+export const processErrorStrings = {};

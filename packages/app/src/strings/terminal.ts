@@ -1,0 +1,5 @@
+export const terminalStrings = {
+    title: 'Terminal',
+};
+
+export const terminalErrorStrings = {};
