@@ -1,3 +1,8 @@
 export const moreStrings = {
     title: 'More',
+    toolsCaption: 'On this computer',
+    processes: 'Processes',
+    processesDescription: 'Running programs, ports and dev servers',
+    pipelines: 'CI/CD',
+    pipelinesDescription: 'Pipelines, logs and deploy approvals',
 };
