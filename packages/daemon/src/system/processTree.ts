@@ -1,11 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { setTimeout as delay } from 'node:timers/promises';
 import { executeFile } from './executeFile';
+import { readLinuxProcessStat } from './readLinuxProcessStat';
 
 const TERMINATION_GRACE_MS = 2000;
 const EXIT_POLL_INTERVAL_MS = 20;
-/** The index of `starttime` among the fields of /proc/<pid>/stat that follow the command name. */
-const START_TIME_FIELD_INDEX = 19;
 
 /** Returns false when no such process exists or it belongs to another user. A negative `pid` is a process group. */
 export function signalProcess(pid: number, signal: NodeJS.Signals | 0): boolean {
@@ -20,10 +18,7 @@ export function signalProcess(pid: number, signal: NodeJS.Signals | 0): boolean 
 export async function readProcessStartTime(pid: number): Promise<string | undefined> {
     try {
         if (process.platform === 'linux') {
-            const statLine = await readFile(`/proc/${pid}/stat`, 'utf8');
-            const fields = statLine.slice(statLine.lastIndexOf(')') + 2).split(' ');
-            const isZombie = fields[0] === 'Z';
-            return isZombie ? undefined : fields[START_TIME_FIELD_INDEX];
+            return readLinuxProcessStat(pid)?.startTime;
         }
         const { stdout } =
             process.platform === 'win32'
@@ -40,6 +35,25 @@ async function isAnyProcessRunning(pids: number[]): Promise<boolean> {
     return startTimes.some((startTime) => startTime !== undefined);
 }
 
+/** Resolves with false when one of `pids` is still running after the grace period. */
+export async function waitForProcessExit(pids: number[]): Promise<boolean> {
+    const deadline = performance.now() + TERMINATION_GRACE_MS;
+    while (await isAnyProcessRunning(pids)) {
+        if (performance.now() >= deadline) {
+            return false;
+        }
+        await delay(EXIT_POLL_INTERVAL_MS);
+    }
+    return true;
+}
+
+/** Includes the members whose parent has exited, which are no longer descendants of the group's leader. */
+async function listGroupPids(groupId: number): Promise<number[]> {
+    // pgrep fails when the group is empty.
+    const { stdout } = await executeFile('pgrep', ['-g', String(groupId)]).catch(() => ({ stdout: '' }));
+    return stdout.split('\n').filter(Boolean).map(Number);
+}
+
 /** Sends SIGTERM, then SIGKILL, to a process and its descendants, and to its group if the daemon created that group. */
 export async function terminateProcessTree(pid: number, { isOwnGroup }: { isOwnGroup: boolean }): Promise<void> {
     if (process.platform === 'win32') {
@@ -48,12 +62,15 @@ export async function terminateProcessTree(pid: number, { isOwnGroup }: { isOwnG
         return;
     }
     const { pidtree } = await import('pidtree');
-    const treePids = await pidtree(pid, { root: true }).catch((): number[] => []);
-    const targets = isOwnGroup ? [-pid, ...treePids] : treePids;
-    targets.forEach((target) => signalProcess(target, 'SIGTERM'));
-    const deadline = performance.now() + TERMINATION_GRACE_MS;
-    while (performance.now() < deadline && (await isAnyProcessRunning(treePids))) {
-        await delay(EXIT_POLL_INTERVAL_MS);
+    const [treePids, groupPids] = await Promise.all([
+        pidtree(pid, { root: true }).catch((): number[] => []),
+        isOwnGroup ? listGroupPids(pid) : ([] as number[]),
+    ]);
+    const pidsOutsideGroup = treePids.filter((treePid) => !groupPids.includes(treePid));
+    // Each process gets one SIGTERM, because many servers skip their cleanup on a second one.
+    const targets = isOwnGroup ? [-pid, ...pidsOutsideGroup] : pidsOutsideGroup;
+    for (const signal of ['SIGTERM', 'SIGKILL'] as const) {
+        targets.forEach((target) => signalProcess(target, signal));
+        await waitForProcessExit([...groupPids, ...pidsOutsideGroup]);
     }
-    targets.forEach((target) => signalProcess(target, 'SIGKILL'));
 }
