@@ -1,9 +1,17 @@
-import type { processDeviceEvents, processMethods } from '@sidedesk/protocol';
-
+import { type MethodParams, type processDeviceEvents, type processMethods, ProtocolError } from '@sidedesk/protocol';
 import type { DaemonContext } from '../daemonContext';
+import { describeDirectory, type SharedDirectories } from '../sharing/SharedDirectories';
 import type { EventHandlers, RequestHandlers } from '../transport/handlers';
+import { buildProcessList } from './buildProcessList';
+import { createDevServerControlHandlers, type DevServerControlHandlers } from './devServers/devServerControlHandlers';
+import { type DevServerDefinition, DevServerStore } from './devServers/DevServerStore';
+import { DevServerSupervisor } from './devServers/DevServerSupervisor';
+import { readPackageScripts } from './devServers/readPackageScripts';
+import { getProcessReader } from './platforms/getProcessReader';
+import { ProcessSampler } from './ProcessSampler';
+import { stopProcess } from './stopProcess';
 
-export type ProcessControlHandlers = object;
+export type ProcessControlHandlers = DevServerControlHandlers;
 
 export interface ProcessFeature {
     requestHandlers: RequestHandlers<typeof processMethods>;
@@ -12,6 +20,56 @@ export interface ProcessFeature {
     stop: () => unknown;
 }
 
-export function createProcessFeature(_context: DaemonContext): ProcessFeature {
-    return { requestHandlers: {}, eventHandlers: {}, controlHandlers: {}, stop: () => undefined };
+async function defineScriptDevServer(
+    sharedDirectories: SharedDirectories,
+    params: MethodParams<'proc.devServer.add'>,
+): Promise<DevServerDefinition> {
+    const workingDirectory = await sharedDirectories.resolveSharedDirectory(params.workingDirectory);
+    const scripts = await readPackageScripts(sharedDirectories, workingDirectory);
+    const script = scripts.find(({ name }) => name === params.scriptName);
+    if (!script) {
+        throw new ProtocolError('not_found', `scriptName "${params.scriptName}" is not in package.json`);
+    }
+    const { command, program, args } = script;
+    const name = describeDirectory(workingDirectory).label;
+    return { name, command, workingDirectory, program, args, source: 'device' };
+}
+
+export function createProcessFeature(context: DaemonContext): ProcessFeature {
+    const { sharedDirectories } = context;
+    const reader = getProcessReader(process.platform);
+    const sampler = new ProcessSampler(reader, () => performance.now());
+    const store = new DevServerStore(context.database);
+    const supervisor = new DevServerSupervisor(context, store, reader);
+    return {
+        requestHandlers: {
+            'proc.list': async () =>
+                buildProcessList(await sampler.measureProcesses(), supervisor.listDevServers(), process.pid),
+            'proc.stop': (params) => stopProcess(reader, params),
+            'proc.scripts': async ({ workingDirectory }) => {
+                const directory = await sharedDirectories.resolveSharedDirectory(workingDirectory);
+                const scripts = await readPackageScripts(sharedDirectories, directory);
+                return { scripts: scripts.map(({ name, body, command }) => ({ name, body, command })) };
+            },
+            'proc.devServer.add': async (params) => ({
+                devServerId: store.saveDevServer(await defineScriptDevServer(sharedDirectories, params)),
+            }),
+            'proc.devServer.remove': async ({ devServerId }) => {
+                await supervisor.removeDevServer(devServerId);
+                return {};
+            },
+            'proc.devServer.restart': async ({ devServerId }) => {
+                await supervisor.restartDevServer(devServerId);
+                return {};
+            },
+            'proc.devServer.stop': async ({ devServerId, pid }) => {
+                await supervisor.stopDevServer(devServerId, pid);
+                return {};
+            },
+            'proc.devServer.output': ({ devServerId }) => ({ output: supervisor.readOutput(devServerId) }),
+        },
+        eventHandlers: {},
+        controlHandlers: createDevServerControlHandlers(store, supervisor, context.loginShell.path),
+        stop: () => supervisor.stopAll(),
+    };
 }

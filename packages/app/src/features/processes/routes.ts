@@ -1,3 +1,5 @@
 export type ProcessRoutes = {
     Processes: undefined;
+    DevServer: { devServerId: string };
+    AddDevServer: undefined;
 };

@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import { MAX_PROCESS_COUNT, type ProcessInfo, type ProcessList } from '@sidedesk/protocol';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { AppText } from '@/components/AppText';
+import { CardSegment } from '@/components/CardSegment';
+import { EmptyState } from '@/components/EmptyState';
+import { SectionCaption } from '@/components/SectionCaption';
+import { processStrings } from '@/strings/processes';
+import { appTheme } from '@/theme/appTheme';
+import { buildProcessRows, type ProcessListRow } from './buildProcessRows';
+import { DevServerSection } from './DevServerSection';
+import { ProcessRow } from './ProcessRow';
+import { searchProcessList } from './searchProcessList';
+
+const LIST_CONTENT_STYLE = { paddingHorizontal: appTheme.spacing.lg, paddingBottom: appTheme.spacing.lg };
+/** Rows change order with their CPU usage, so anchoring to one would scroll the list on each refresh. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface ProcessListViewProps {
+    processList: ProcessList;
+    searchText: string;
+    onSelectProcess: (processInfo: ProcessInfo) => void;
+}
+
+export function ProcessListView({ processList, searchText, onSelectProcess }: ProcessListViewProps): ReactNode {
+    const { devServers, processes } = useMemo(
+        () => searchProcessList(processList, searchText),
+        [processList, searchText],
+    );
+    const rows = useMemo(() => buildProcessRows(processes), [processes]);
+    const hasDevServerSection = devServers.length > 0 || searchText === '';
+
+    function renderRow(row: ProcessListRow): ReactElement {
+        if (row.type === 'caption') {
+            return <SectionCaption text={row.text} />;
+        }
+        return (
+            <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
+                <ProcessRow processInfo={row.processInfo} onPress={() => onSelectProcess(row.processInfo)} />
+            </CardSegment>
+        );
+    }
+
+    if (!hasDevServerSection && rows.length === 0) {
+        return (
+            <EmptyState
+                icon="search-outline"
+                title={processStrings.noMatchTitle}
+                description={processStrings.noMatchDescription}
+            />
+        );
+    }
+    return (
+        <FlashList
+            data={rows}
+            renderItem={({ item }) => renderRow(item)}
+            keyExtractor={(row) => row.key}
+            getItemType={(row) => row.type}
+            ListHeaderComponent={hasDevServerSection ? <DevServerSection devServers={devServers} /> : null}
+            ListFooterComponent={
+                processList.isTruncated ? (
+                    <AppText color="tertiaryText">{processStrings.formatProcessLimit(MAX_PROCESS_COUNT)}</AppText>
+                ) : null
+            }
+            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+            keyboardShouldPersistTaps="handled"
+            indicatorStyle="white"
+            contentContainerStyle={LIST_CONTENT_STYLE}
+        />
+    );
+}
