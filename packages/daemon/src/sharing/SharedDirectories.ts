@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import { basename, isAbsolute } from 'node:path';
 import { ProtocolError, type SharedDirectory } from '@sidedesk/protocol';
 import type { Database } from 'better-sqlite3';
-import { isPathInside, resolveRealPath } from '../system/paths';
+import { isPathInside, isPathUnresolvable, resolveRealPath } from '../system/paths';
 
 async function isDirectory(path: string): Promise<boolean> {
     const stats = await stat(path).catch(() => undefined);
@@ -28,6 +28,11 @@ export class SharedDirectories extends EventEmitter<{ change: [] }> {
 
     listDirectories(): SharedDirectory[] {
         return this.paths.map(describeDirectory);
+    }
+
+    /** Omits a directory that a symbolic link has replaced since it was shared. */
+    listRealPaths(): string[] {
+        return this.paths.filter((path) => resolveRealPath(path) === path);
     }
 
     async addDirectory(path: string): Promise<SharedDirectory> {
@@ -59,7 +64,7 @@ export class SharedDirectories extends EventEmitter<{ change: [] }> {
      */
     resolveSharedPath(path: string): string {
         const realPath = resolveRealPath(path);
-        if (!isAbsolute(path) || !this.isRealPathShared(realPath)) {
+        if (!isAbsolute(path) || !this.isRealPathShared(realPath) || isPathUnresolvable(realPath)) {
             throw new ProtocolError('not_shared', `path "${path}" is outside the shared directories`);
         }
         return realPath;

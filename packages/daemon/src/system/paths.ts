@@ -1,4 +1,4 @@
-import { realpathSync } from 'node:fs';
+import { existsSync, realpathSync } from 'node:fs';
 import { basename, dirname, isAbsolute, join, relative, sep } from 'node:path';
 
 /** Whether `path` is `directory` or lies below it. Compares text only, so resolve symbolic links first. */
@@ -24,4 +24,9 @@ export function resolveRealPath(path: string): string {
     // Joining can produce a path that exists, as in `missing/../link`.
     const joinedPath = join(resolveRealPath(dirname(path)), basename(path));
     return findRealPath(joinedPath) ?? joinedPath;
+}
+
+/** Whether `path` exists although `realpath` fails on it, as it does when its symbolic links expand past PATH_MAX. */
+export function isPathUnresolvable(path: string): boolean {
+    return existsSync(path) && findRealPath(path) === undefined;
 }
