@@ -1,3 +1,4 @@
 export type FileRoutes = {
+    /** `path` is absolute. It may also be a directory, missing or not shared. */
     File: { path: string };
 };

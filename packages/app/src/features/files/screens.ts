@@ -1,4 +1,5 @@
 import type { ScreenTable } from '@/navigation/screenTable';
+import { FileScreen } from './FileScreen';
 import type { FileRoutes } from './routes';
 
-export const fileScreens: ScreenTable<FileRoutes> = { File: () => null };
+export const fileScreens: ScreenTable<FileRoutes> = { File: FileScreen };

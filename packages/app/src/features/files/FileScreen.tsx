@@ -1,0 +1,64 @@
+import type { FileTextPart } from '@sidedesk/protocol';
+import { type ReactNode, useState } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { QueryContent } from '@/components/QueryContent';
+import { StackScreen } from '@/components/StackScreen';
+import { abbreviatePath } from '@/formatting/abbreviatePath';
+import { getBaseName } from '@/formatting/getBaseName';
+import type { ScreenProps } from '@/navigation/screenTable';
+import { useComputerRecord, useIsOffline } from '@/runtime/runtimeHooks';
+import { errorStrings } from '@/strings/errors';
+import { fileStrings } from '@/strings/files';
+import { formatByteCount } from './formatByteCount';
+import { CopyPathButton } from './preview/CopyPathButton';
+import { FileContent } from './preview/FileContent';
+import type { FileRoutes } from './routes';
+import { useFileQuery } from './useFileQuery';
+
+function FileView({ path }: { path: string }): ReactNode {
+    const [textPart, setTextPart] = useState<FileTextPart>('head');
+    const query = useFileQuery('fs.preview', { path, textPart });
+    const isOffline = useIsOffline();
+    const displayPath = abbreviatePath(path, useComputerRecord().homeDirectory);
+    const file = query.data?.content.kind === 'directory' ? undefined : query.data;
+    const refreshPreview = (): void => void query.refetch();
+    return (
+        <StackScreen
+            title={getBaseName(path)}
+            subtitle={file ? `${formatByteCount(file.byteCount)} · ${displayPath}` : displayPath}
+            headerActions={
+                <>
+                    <CopyPathButton path={path} />
+                    {file && (
+                        <IconButton
+                            icon="refresh-outline"
+                            label={fileStrings.refresh}
+                            isPending={query.isFetching}
+                            isDisabled={isOffline}
+                            onPress={refreshPreview}
+                        />
+                    )}
+                </>
+            }
+        >
+            <QueryContent query={query}>
+                {(preview) =>
+                    preview ? (
+                        <FileContent preview={preview} onSelectTextPart={setTextPart} onRefresh={refreshPreview} />
+                    ) : (
+                        <EmptyState
+                            icon="lock-closed-outline"
+                            title={errorStrings.not_shared}
+                            description={fileStrings.notSharedDescription}
+                        />
+                    )
+                }
+            </QueryContent>
+        </StackScreen>
+    );
+}
+
+export function FileScreen({ route }: ScreenProps<FileRoutes['File']>): ReactNode {
+    return <FileView key={route.params.path} path={route.params.path} />;
+}

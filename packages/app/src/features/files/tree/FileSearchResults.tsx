@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Banner } from '@/components/Banner';
+import { CardSegment } from '@/components/CardSegment';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
+import { QueryContent } from '@/components/QueryContent';
+import { abbreviatePath } from '@/formatting/abbreviatePath';
+import { useComputerRecord } from '@/runtime/runtimeHooks';
+import { fileStrings } from '@/strings/files';
+import { useFileQuery } from '../useFileQuery';
+import { getEntryIcon } from './getEntryIcon';
+import { LIST_PROPS } from './listProps';
+
+const DEBOUNCE_DELAY_MS = 200;
+
+function useDebouncedText(text: string): string {
+    const [debouncedText, setDebouncedText] = useState(text);
+    useEffect(() => {
+        const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, [text]);
+    return debouncedText;
+}
+
+interface FileSearchResultsProps {
+    text: string;
+    searchPath?: string;
+    onOpen: (path: string) => void;
+}
+
+export function FileSearchResults({ text, searchPath, onOpen }: FileSearchResultsProps): ReactNode {
+    const { homeDirectory } = useComputerRecord();
+    const query = useFileQuery('fs.search', { text: useDebouncedText(text), path: searchPath });
+    return (
+        <QueryContent query={query}>
+            {(result) =>
+                result?.entries.length ? (
+                    <FlashList
+                        {...LIST_PROPS}
+                        data={result.entries}
+                        renderItem={({ item, index }) => (
+                            <CardSegment isFirst={index === 0} isLast={index === result.entries.length - 1}>
+                                <ListRow
+                                    icon={getEntryIcon(item, false).name}
+                                    title={item.name}
+                                    subtitle={abbreviatePath(item.path, homeDirectory)}
+                                    onPress={() => onOpen(item.path)}
+                                />
+                            </CardSegment>
+                        )}
+                        keyExtractor={(entry) => entry.path}
+                        ListFooterComponent={
+                            result.isTruncated ? (
+                                <Banner tone="neutral" icon="search-outline" message={fileStrings.searchTruncated} />
+                            ) : null
+                        }
+                    />
+                ) : (
+                    <EmptyState
+                        icon="search-outline"
+                        title={fileStrings.noMatchTitle}
+                        description={result?.isTruncated ? fileStrings.searchTruncated : fileStrings.noMatchDescription}
+                    />
+                )
+            }
+        </QueryContent>
+    );
+}

@@ -1,0 +1,56 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { DIRECTORY_PAGE_SIZE, hasErrorCode } from '@sidedesk/protocol';
+import { useQueries, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { useComputer, useConnectionStatus } from '@/runtime/runtimeHooks';
+import { buildTreeRows, type PageState, type TreeRow } from './buildTreeRows';
+
+export interface FileTreeState {
+    rows: TreeRow[];
+    toggleDirectory: (path: string) => void;
+    loadNextPage: (path: string) => void;
+    refreshTree: () => Promise<void>;
+}
+
+/** Fetches as many pages of each directory as `pageCounts` gives. A dropped connection keeps the loaded ones. */
+function useDirectoryPages(pageCounts: Record<string, number>): Map<string, PageState[]> {
+    const { fingerprint, connection } = useComputer();
+    const isConnected = useConnectionStatus() === 'connected';
+    const requests = Object.entries(pageCounts).flatMap(([path, pageCount]) =>
+        Array.from({ length: pageCount }, (_, pageIndex) => ({ path, offset: pageIndex * DIRECTORY_PAGE_SIZE })),
+    );
+    const queries = useQueries({
+        queries: requests.map((params) => ({
+            queryKey: [fingerprint, 'fs.list', params],
+            queryFn: () => connection.sendRequest('fs.list', params),
+            enabled: isConnected,
+        })),
+    });
+    const pagesByPath = new Map<string, PageState[]>();
+    requests.forEach(({ path }, index) => {
+        const { data, error } = queries[index] ?? {};
+        const page = error && !hasErrorCode(error, 'unreachable') ? { error } : { data };
+        pagesByPath.set(path, [...(pagesByPath.get(path) ?? []), page]);
+    });
+    return pagesByPath;
+}
+
+/** A tree that loads each directory when it is expanded. A single root starts expanded. */
+export function useFileTree(rootPaths: string[]): FileTreeState {
+    const { fingerprint } = useComputer();
+    const queryClient = useQueryClient();
+    const [pageCounts, setPageCounts] = useState<Record<string, number>>(() =>
+        Object.fromEntries(rootPaths.map((path) => [path, rootPaths.length === 1 ? 1 : 0])),
+    );
+    const refreshTree = useCallback(
+        () => queryClient.invalidateQueries({ queryKey: [fingerprint, 'fs.list'] }),
+        [queryClient, fingerprint],
+    );
+    useFocusEffect(useCallback(() => void refreshTree(), [refreshTree]));
+    return {
+        rows: buildTreeRows(rootPaths, useDirectoryPages(pageCounts)),
+        toggleDirectory: (path) => setPageCounts({ ...pageCounts, [path]: pageCounts[path] ? 0 : 1 }),
+        loadNextPage: (path) => setPageCounts({ ...pageCounts, [path]: (pageCounts[path] ?? 0) + 1 }),
+        refreshTree,
+    };
+}
