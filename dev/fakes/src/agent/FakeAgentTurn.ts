@@ -12,6 +12,10 @@ const PERMISSION_OPTIONS: acp.PermissionOption[] = [
     { optionId: 'deny', kind: 'reject_once', name: 'Deny' },
 ];
 
+function createTextContent(text: string): acp.ToolCallContent[] {
+    return [{ type: 'content', content: { type: 'text', text } }];
+}
+
 /** The steps that a scenario is written with. After a cancellation each step returns at once. */
 export class FakeAgentTurn {
     private readonly cancellation = new AbortController();
@@ -43,8 +47,7 @@ export class FakeAgentTurn {
 
     /** Asks for permission and reports `output`. The command itself never runs. */
     simulateCommand(command: string, output: string): Promise<boolean> {
-        const content: acp.ToolCallContent[] = [{ type: 'content', content: { type: 'text', text: output } }];
-        return this.requestToolCall({ kind: 'execute', title: command }, async () => content);
+        return this.requestToolCall({ kind: 'execute', title: command }, async () => createTextContent(output));
     }
 
     /** Asks for permission and then writes the file. */
@@ -60,7 +63,28 @@ export class FakeAgentTurn {
         });
     }
 
-    private async requestToolCall(
+    /** Reports a tool call that needs no permission. */
+    reportToolCall(toolCall: Omit<acp.ToolCall, 'toolCallId'>, output: string): Promise<void> {
+        const content = createTextContent(output);
+        return this.sendUpdate({
+            ...toolCall,
+            sessionUpdate: 'tool_call',
+            toolCallId: randomUUID(),
+            status: 'completed',
+            content,
+        });
+    }
+
+    /** Sends an `elicitation/create` request with `params`, and records the reply. */
+    async requestInput(params: object): Promise<void> {
+        const reply = await this.client.request<unknown>('elicitation/create', {
+            ...params,
+            sessionId: this.sessionId,
+        });
+        this.recordInput(`input: ${JSON.stringify(reply)}`);
+    }
+
+    async requestToolCall(
         description: Omit<acp.ToolCallUpdate, 'toolCallId'>,
         runTool: () => Promise<acp.ToolCallContent[]>,
     ): Promise<boolean> {
@@ -85,7 +109,7 @@ export class FakeAgentTurn {
         return isAllowed;
     }
 
-    private async sendUpdate(update: acp.SessionUpdate): Promise<void> {
+    async sendUpdate(update: acp.SessionUpdate): Promise<void> {
         if (!this.isCancelled) {
             await this.client.notify('session/update', { sessionId: this.sessionId, update });
         }

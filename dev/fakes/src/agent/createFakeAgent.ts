@@ -1,15 +1,18 @@
-import type { AgentDefinition } from '@sidedesk/daemon/agents/agentDriver';
+import type { ChatAgentDefinition } from '@sidedesk/daemon/agents/agentDriver';
 import { loadAcpDriver } from '@sidedesk/daemon/agents/builtInAgents';
 import { FAKE_AGENT_ARGUMENTS } from './fakeAgentCommand';
+import { FAKE_AGENT_MODES } from './fakeAgentSettings';
 
 export const FAKE_AGENT_ID = 'demo';
 
-export function createFakeAgent(): AgentDefinition {
+export function createFakeAgent(): ChatAgentDefinition {
     return {
         id: FAKE_AGENT_ID,
         name: 'Demo agent',
         command: process.execPath,
         getArguments: () => FAKE_AGENT_ARGUMENTS,
+        resumeArgument: '--resume',
+        modes: FAKE_AGENT_MODES,
         loadDriver: loadAcpDriver,
     };
 }

@@ -1,5 +1,9 @@
-import { RequestError } from '@agentclientprotocol/sdk';
+import { spawn } from 'node:child_process';
+import { resolve } from 'node:path';
+import { type AvailableCommand, RequestError } from '@agentclientprotocol/sdk';
 import type { FakeAgentTurn } from './FakeAgentTurn';
+import { createSamplePlan, SAMPLE_FORM, SAMPLE_MARKDOWN } from './sampleContent';
+import { SAMPLE_PHOTO_BASE64 } from './samplePhoto';
 
 type Scenario = (turn: FakeAgentTurn, argument: string) => Promise<void>;
 
@@ -9,12 +13,25 @@ export function applyDiscount(totalCents, percent) {
 }
 `;
 
+export const SLASH_COMMANDS: AvailableCommand[] = [
+    { name: 'demo', description: 'Ask a low, a medium and a high question' },
+    { name: 'edit', description: 'Add a discount to the cart' },
+    { name: 'explain', description: 'Reply with markdown and code' },
+    { name: 'form', description: 'Ask two multiple-choice questions' },
+    { name: 'image', description: 'Reply with an image' },
+    { name: 'plan', description: 'Propose a plan' },
+];
+
+function addDiscountFunction(oldText: string): string {
+    return oldText.replace(DISCOUNT_FUNCTION, '') + DISCOUNT_FUNCTION;
+}
+
 /** Asks one low, one medium and one high question, and edits the sample repository. */
 async function runDemonstration(turn: FakeAgentTurn): Promise<void> {
     await turn.streamText("I'll start by checking the recent history of this project.");
     await turn.simulateCommand('git log --oneline -3', 'a41f09c Add the shopping cart');
     await turn.streamText('The cart has no discounts yet. A small helper next to the total will do.');
-    await turn.editFile('src/cart.js', (oldText) => oldText.replace(DISCOUNT_FUNCTION, '') + DISCOUNT_FUNCTION);
+    await turn.editFile('src/cart.js', addDiscountFunction);
     await turn.streamText("The build output is stale, so I'd like to remove it and build again.");
     const isAllowed = await turn.simulateCommand('rm -rf dist && npm run build', 'Built in 412 ms');
     await turn.waitForMs(1500);
@@ -36,6 +53,35 @@ const SCENARIOS: Record<string, Scenario> = {
         await turn.waitForMs(200);
         await turn.simulateCommand(`git push origin release-${performance.timeOrigin + performance.now()}`, 'ok');
     },
+    'ask-twice': async (turn) => {
+        await Promise.all([turn.simulateCommand('npm test', 'ok'), turn.simulateCommand('npm run lint', 'ok')]);
+    },
+    'ask-unknown': (turn) => turn.requestInput({ mode: 'signature', message: 'Sign the release' }),
+    form: (turn) => turn.requestInput(SAMPLE_FORM),
+    plan: async (turn, stepCount) => {
+        const plan = createSamplePlan(Number(stepCount) || 4);
+        await turn.requestToolCall({ kind: 'switch_mode', title: 'Plan', rawInput: { plan } }, async () => []);
+    },
+    explain: async (turn) => {
+        await turn.reportToolCall({ kind: 'search', title: 'totalCents' }, 'src/cart.js:3');
+        await turn.reportToolCall(
+            { kind: 'read', title: 'src/cart.js', locations: [{ path: resolve('src/cart.js') }] },
+            '7 lines',
+        );
+        await turn.streamText(SAMPLE_MARKDOWN);
+    },
+    edit: async (turn) => {
+        await turn.editFile('src/cart.js', addDiscountFunction);
+    },
+    image: (turn) =>
+        turn.sendUpdate({
+            sessionUpdate: 'agent_message_chunk',
+            content: { type: 'image', mimeType: 'image/jpeg', data: SAMPLE_PHOTO_BASE64 },
+        }),
+    output: (turn, lineCount) =>
+        turn.reportToolCall({ kind: 'execute', title: 'cat build.log' }, 'line of output\n'.repeat(Number(lineCount))),
+    title: (turn, title) => turn.sendUpdate({ sessionUpdate: 'session_info_update', title }),
+    'child-pid': (turn) => turn.streamText(String(spawn('sleep', ['600'], { detached: true }).pid)),
     say: (turn, text) => turn.streamText(text),
     work: (turn, durationMs) => turn.waitForMs(Number(durationMs)),
     pid: (turn) => turn.streamText(String(process.pid)),

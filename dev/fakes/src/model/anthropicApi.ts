@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { type ModelApi, type ModelReply, writeEventStream } from './modelApi';
+import { type ModelApi, type VendorReply, writeEventStream } from './modelApi';
 
-const SHELL_TOOL_NAME = 'Bash';
 const USAGE = { input_tokens: 10, output_tokens: 10 };
 
-function describeContent(reply: ModelReply): { block: object; delta: object; stopReason: string } {
+function describeContent(reply: VendorReply): { block: object; delta: object; stopReason: string } {
     if ('text' in reply) {
         return {
             block: { type: 'text', text: '' },
@@ -13,15 +12,17 @@ function describeContent(reply: ModelReply): { block: object; delta: object; sto
         };
     }
     return {
-        block: { type: 'tool_use', id: `toolu_${randomUUID()}`, name: SHELL_TOOL_NAME, input: {} },
-        delta: { type: 'input_json_delta', partial_json: JSON.stringify({ command: reply.command }) },
+        block: { type: 'tool_use', id: `toolu_${randomUUID()}`, name: reply.toolName, input: {} },
+        delta: { type: 'input_json_delta', partial_json: JSON.stringify(reply.input) },
         stopReason: 'tool_use',
     };
 }
 
 export const anthropicApi: ModelApi = {
     pathPattern: /^\/v1\/messages(\?|$)/,
-    shellToolName: SHELL_TOOL_NAME,
+    isConversationRequest: (body) => body.includes('"name":"Bash"'),
+    createCommandCall: (command) => ({ toolName: 'Bash', input: { command } }),
+    createWriteCall: (filePath, content) => ({ toolName: 'Write', input: { file_path: filePath, content } }),
     writeReply: (response, reply) => {
         const { block, delta, stopReason } = describeContent(reply);
         const message = { id: `msg_${randomUUID()}`, type: 'message', role: 'assistant', model: 'fake', content: [] };

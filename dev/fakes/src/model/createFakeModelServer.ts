@@ -2,12 +2,17 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import { text as readText } from 'node:stream/consumers';
 import { listenOnLoopback, LOOPBACK_HOST } from '../loopback';
 import { anthropicApi } from './anthropicApi';
+import { openCodeApi, qwenApi } from './chatCompletionApis';
+import { codexApi } from './codexApi';
 import { geminiApi } from './geminiApi';
-import { type ModelReply, writeJson } from './modelApi';
+import { type ModelApi, type ModelReply, type VendorReply, writeJson } from './modelApi';
 
-const MODEL_APIS = [anthropicApi, geminiApi];
-const AUXILIARY_REPLY: ModelReply = { text: '{}' };
-const FINAL_REPLY: ModelReply = { text: 'Finished.' };
+/** The only key that the server accepts. */
+export const FAKE_API_KEY = 'dummy-key';
+
+const MODEL_APIS = [anthropicApi, codexApi, geminiApi, openCodeApi, qwenApi];
+const AUXILIARY_REPLY: VendorReply = { text: '{}' };
+const FINAL_REPLY: VendorReply = { text: 'Finished.' };
 
 export interface FakeModelServer {
     url: string;
@@ -16,21 +21,32 @@ export interface FakeModelServer {
     stop: () => void;
 }
 
+function convertReply(api: ModelApi, reply: ModelReply): VendorReply {
+    if ('command' in reply) {
+        return api.createCommandCall(reply.command);
+    }
+    return 'filePath' in reply ? api.createWriteCall(reply.filePath, reply.content) : reply;
+}
+
 /** Answers an agent CLI's model requests with `replies` in order, and with "Finished." after them. */
 export async function createFakeModelServer(replies: ModelReply[]): Promise<FakeModelServer> {
     const requestBodies: string[] = [];
 
     async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
-        const requestUrl = request.url ?? '';
+        const url = request.url ?? '';
         const body = await readText(request);
-        const api = MODEL_APIS.find(({ pathPattern }) => pathPattern.test(requestUrl));
-        if (!api) {
+        const apis = MODEL_APIS.filter(({ pathPattern }) => pathPattern.test(url));
+        const conversationApi = apis.find((api) => api.isConversationRequest(body));
+        if (!apis[0]) {
             writeJson(response, {}, 404);
-        } else if (body.includes(`"name":"${api.shellToolName}"`)) {
-            api.writeReply(response, replies[requestBodies.length] ?? FINAL_REPLY, requestUrl);
+        } else if (!JSON.stringify(request.headers).includes(FAKE_API_KEY)) {
+            writeJson(response, { error: { code: 401, message: 'Invalid API key' } }, 401);
+        } else if (conversationApi) {
+            const reply = convertReply(conversationApi, replies[requestBodies.length] ?? FINAL_REPLY);
             requestBodies.push(body);
+            conversationApi.writeReply(response, reply, { url, body });
         } else {
-            api.writeReply(response, AUXILIARY_REPLY, requestUrl);
+            apis[0].writeReply(response, AUXILIARY_REPLY, { url, body });
         }
     }
 

@@ -1,17 +1,17 @@
 import { type ModelApi, writeEventStream, writeJson } from './modelApi';
 
-const SHELL_TOOL_NAME = 'run_shell_command';
-
 export const geminiApi: ModelApi = {
     pathPattern: /:(streamG|g)enerateContent/,
-    shellToolName: SHELL_TOOL_NAME,
-    writeReply: (response, reply, requestUrl) => {
-        const part = 'text' in reply ? reply : { functionCall: { name: SHELL_TOOL_NAME, args: reply } };
+    isConversationRequest: (body) => body.includes('"name":"run_shell_command"'),
+    createCommandCall: (command) => ({ toolName: 'run_shell_command', input: { command } }),
+    createWriteCall: (filePath, content) => ({ toolName: 'write_file', input: { file_path: filePath, content } }),
+    writeReply: (response, reply, { url }) => {
+        const part = 'text' in reply ? reply : { functionCall: { name: reply.toolName, args: reply.input } };
         const body = {
             candidates: [{ content: { role: 'model', parts: [part] }, finishReason: 'STOP' }],
             usageMetadata: { promptTokenCount: 10, candidatesTokenCount: 10, totalTokenCount: 20 },
         };
-        if (requestUrl.includes('alt=sse')) {
+        if (url.includes('alt=sse')) {
             writeEventStream(response, [body]);
         } else {
             writeJson(response, body);

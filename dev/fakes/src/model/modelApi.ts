@@ -1,14 +1,24 @@
 import type { ServerResponse } from 'node:http';
 
-/** One scripted reply of the model. */
-export type ModelReply = { text: string } | { command: string };
+export interface ToolCall {
+    toolName: string;
+    input: object;
+}
 
-/** One vendor's HTTP API. */
+/** A reply in the terms of one vendor. */
+export type VendorReply = { text: string } | ToolCall;
+
+/** One scripted reply of the model. A command and a file write become calls of the agent's own tools. */
+export type ModelReply = VendorReply | { command: string } | { filePath: string; content: string };
+
+/** One vendor's HTTP API, and the tools of the agent that uses it. */
 export interface ModelApi {
     pathPattern: RegExp;
-    /** A request that does not declare this tool is auxiliary, such as one for a title, and consumes no reply. */
-    shellToolName: string;
-    writeReply: (response: ServerResponse, reply: ModelReply, requestUrl: string) => void;
+    /** False for an auxiliary request, such as one for a title, which consumes no scripted reply. */
+    isConversationRequest: (body: string) => boolean;
+    createCommandCall: (command: string) => ToolCall;
+    createWriteCall: (filePath: string, content: string) => ToolCall;
+    writeReply: (response: ServerResponse, reply: VendorReply, request: { url: string; body: string }) => void;
 }
 
 export function writeJson(response: ServerResponse, body: unknown, statusCode = 200): void {

@@ -33,6 +33,7 @@ export const chatStrings = {
         not_installed: 'The agent is no longer installed on your computer.',
         crashed: 'The agent stopped unexpectedly.',
         daemon_stopped: 'Sidedesk on your computer stopped during this turn. Send a message to continue.',
+        open_on_computer: 'This conversation is open on your computer. Quit it there, then retry.',
         other: 'The agent could not finish.',
     } satisfies Record<AgentFailure['cause'], string>,
     formatResetTime: (time: string): string => `Resets ${time}.`,

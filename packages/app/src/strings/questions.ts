@@ -4,6 +4,8 @@ export const questionStrings = {
     riskLevels: { low: 'Low', medium: 'Medium', high: 'High' } satisfies Record<RiskLevel, string>,
     formatRiskLabel: (level: string): string => `${level} risk`,
     riskReasons: {
+        asks_question: 'Asks for your input',
+        approves_plan: 'Starts work on this plan',
         read_only: 'Only reads',
         edits_project: 'Changes files in this project',
         reads_outside_project: 'May read outside this project',

@@ -31,6 +31,10 @@ export const sessionStrings = {
 
 export const sessionErrorStrings = {
     agent_not_installed: 'That agent is not installed on your computer.',
+    agent_without_chat: 'That agent runs only in a terminal.',
+    image_invalid: 'That photo did not arrive intact. Try again.',
+    image_too_large: 'That photo is too large. The limit is 2,048 pixels and 10 MB.',
+    session_open_on_computer: 'This session is open on your computer. Quit it there first.',
     directory_not_trusted: 'Trust this folder to start an agent in it.',
     shell_timeout: 'The shell on your computer took too long to start. Check its startup files and try again.',
 };

@@ -4,7 +4,7 @@ import type { AgentFailure } from '@sidedesk/protocol';
 import type { DaemonContext } from '../daemonContext';
 import type { ManagedProcess } from '../system/ChildProcesses';
 import type { InstalledAgent } from './AgentCatalog';
-import type { AgentDriver, DriverOptions } from './agentDriver';
+import type { AgentDriver, ChatAgentDefinition, ConversationOptions } from './agentDriver';
 import { classifyFailure } from './classifyFailure';
 
 const STDERR_TAIL_LENGTH = 2000;
@@ -31,14 +31,14 @@ async function describeExit({ stdout, stderr, exited }: ManagedProcess): Promise
 
 /** Starts the agent's process in the login-shell environment and attaches its driver. */
 export async function launchAgent(
-    { loginShell, childProcesses, logger }: DaemonContext,
-    { definition, executablePath }: InstalledAgent,
-    options: Pick<DriverOptions, 'workingDirectory' | 'conversationId' | 'emitEvent'>,
+    { loginShell, childProcesses }: DaemonContext,
+    { definition, executablePath }: InstalledAgent<ChatAgentDefinition>,
+    options: ConversationOptions,
 ): Promise<RunningAgent> {
     const Driver = await definition.loadDriver();
     const agentProcess = await childProcesses.startProcess({
         command: executablePath,
-        args: definition.getArguments(options.conversationId),
+        args: definition.getArguments(options),
         workingDirectory: options.workingDirectory,
         environment: {
             ...(await loginShell.getEnvironment()),
@@ -48,7 +48,7 @@ export async function launchAgent(
     });
     const { stdin, stdout, terminateTree } = agentProcess;
     return {
-        driver: new Driver({ ...options, stdin, stdout, logger: logger.child({ agentId: definition.id }) }),
+        driver: new Driver({ ...options, stdin, stdout }),
         exited: describeExit(agentProcess),
         terminateTree,
     };

@@ -20,6 +20,12 @@ export function classifyActionRisk(action: RequestedAction, options: RiskOptions
             return selectHighestRisk(['destroys_data']);
         case 'fetch':
             return selectHighestRisk(['uses_network']);
+        case 'privilege':
+            return selectHighestRisk(['raises_privilege']);
+        case 'plan':
+            return selectHighestRisk(['approves_plan']);
+        case 'choice':
+            return selectHighestRisk(['asks_question']);
         case 'tool':
             return selectHighestRisk(['runs_program']);
     }

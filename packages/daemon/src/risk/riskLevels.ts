@@ -17,7 +17,9 @@ const LEVELS_BY_REASON: Record<RiskReason, RiskLevel> = {
     reads_outside_project: 'medium',
     runs_program: 'medium',
     edits_project: 'medium',
+    approves_plan: 'medium',
     read_only: 'low',
+    asks_question: 'low',
 };
 
 export function selectHighestRisk(reasons: RiskReason[]): Risk {

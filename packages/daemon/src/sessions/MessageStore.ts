@@ -1,5 +1,5 @@
 import type { ChatContent, ChatMessage, ChatPage } from '@sidedesk/protocol';
-import type { Database } from 'better-sqlite3';
+import type { Database, Statement } from 'better-sqlite3';
 
 const MAX_PAGE_MESSAGE_COUNT = 50;
 const MAX_PAGE_BYTES = 64 * 1024;
@@ -14,26 +14,34 @@ function convertRow({ contentJson, ...fields }: MessageRow): ChatMessage {
 }
 
 export class MessageStore {
-    constructor(private readonly database: Database) {}
+    /** Prepared once, because an imported history runs them for each message. */
+    private readonly appendStatement: Statement<[string, string, string, number]>;
+    private readonly findStatement: Statement<[string, string], MessageRow>;
+
+    constructor(private readonly database: Database) {
+        this.appendStatement = database.prepare(
+            'REPLACE INTO messages (session_id, id, content_json, created_at) VALUES (?, ?, ?, ?)',
+        );
+        this.findStatement = database.prepare(`${SELECT_MESSAGES} WHERE session_id = ? AND id = ?`);
+    }
 
     /** A message with the same id moves to the end of the conversation. */
     appendMessage(message: Omit<ChatMessage, 'sequence'>): ChatMessage {
-        const { lastInsertRowid } = this.database
-            .prepare('REPLACE INTO messages (session_id, id, content_json, created_at) VALUES (?, ?, ?, ?)')
-            .run(message.sessionId, message.id, JSON.stringify(message.content), message.createdAt);
+        const { sessionId, id, content, createdAt } = message;
+        const { lastInsertRowid } = this.appendStatement.run(sessionId, id, JSON.stringify(content), createdAt);
         return { ...message, sequence: Number(lastInsertRowid) };
     }
 
-    saveContent({ sequence, content }: ChatMessage): void {
+    /** Returns the updated message. */
+    saveContent(message: ChatMessage, content: ChatContent): ChatMessage {
         this.database
             .prepare('UPDATE messages SET content_json = ? WHERE sequence = ?')
-            .run(JSON.stringify(content), sequence);
+            .run(JSON.stringify(content), message.sequence);
+        return { ...message, content };
     }
 
     findMessage(sessionId: string, messageId: string): ChatMessage | undefined {
-        const row = this.database
-            .prepare<string[], MessageRow>(`${SELECT_MESSAGES} WHERE session_id = ? AND id = ?`)
-            .get(sessionId, messageId);
+        const row = this.findStatement.get(sessionId, messageId);
         return row && convertRow(row);
     }
 

@@ -1,13 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import {
     type Answer,
     type AnswerSource,
+    isFormComplete,
     ProtocolError,
     type Question,
     type QuestionResolution,
 } from '@sidedesk/protocol';
-import type { DriverEvent } from '../agents/agentDriver';
-import { classifyActionRisk } from '../risk/classifyActionRisk';
+import type { AgentQuestion } from '../agents/agentDriver';
+import { createQuestion, summarizeQuestion } from './createQuestion';
 import type { SessionServices } from './sessionServices';
 import type { Transcript } from './Transcript';
 
@@ -21,9 +21,25 @@ function assertAnswerAllowed(question: Question, { answer, answeredBy }: AnswerS
     if (answer.type === 'option' && !question.options.some(({ id }) => id === answer.optionId)) {
         throw new ProtocolError('answer_not_allowed', `optionId "${answer.optionId}" is not an option of the question`);
     }
+    if (answer.type === 'form' && !(question.kind === 'choice' && isFormComplete(question.fields, answer.values))) {
+        throw new ProtocolError(
+            'answer_not_allowed',
+            'values must hold one valid value for each field of the question',
+        );
+    }
     if (answeredBy === 'watch' && question.risk.level === 'high') {
         throw new ProtocolError('answer_not_allowed', 'A high-risk question cannot be answered with source "watch"');
     }
+}
+
+function hideSecrets(question: Question, answer: Answer): Answer {
+    if (question.kind !== 'choice' || answer.type !== 'form') {
+        return answer;
+    }
+    const values = answer.values.map((value, index) =>
+        question.fields[index]?.isSecret ? { ...value, text: '' } : value,
+    );
+    return { ...answer, values };
 }
 
 /** The questions that one session's agent is waiting on. The first answer wins. */
@@ -41,19 +57,8 @@ export class PendingQuestions {
         return this.entries.size > 0;
     }
 
-    addQuestion({ requestId, action, options }: Extract<DriverEvent, { type: 'question' }>): void {
-        const { workingDirectory } = this.session;
-        const question: Question = {
-            id: randomUUID(),
-            sessionId: this.session.id,
-            kind: 'permission',
-            command: action.type === 'command' ? action.command : action.description,
-            filePath: 'paths' in action ? action.paths.join(', ') : undefined,
-            risk: classifyActionRisk(action, { workingDirectory, homeDirectory: this.services.homeDirectory }),
-            options,
-            createdAt: this.services.getTime(),
-            resolution: { state: 'pending' },
-        };
+    addQuestion(requestId: string, agentQuestion: AgentQuestion): void {
+        const question = createQuestion(agentQuestion, this.session, this.services);
         this.publishQuestion(question);
         this.entries.set(question.id, { question, requestId });
     }
@@ -68,14 +73,19 @@ export class PendingQuestions {
             );
         }
         assertAnswerAllowed(entry.question, submission);
-        this.resolveQuestion(entry.question, { state: 'answered', ...submission });
+        this.resolveQuestion(entry.question, {
+            state: 'answered',
+            ...submission,
+            answer: hideSecrets(entry.question, submission.answer),
+        });
         return entry.requestId;
     }
 
-    expireQuestion(requestId: string): void {
+    /** For a question that no device answered. */
+    closeQuestion(requestId: string, resolution: QuestionResolution): void {
         const entry = [...this.entries.values()].find((candidate) => candidate.requestId === requestId);
         if (entry) {
-            this.resolveQuestion(entry.question, { state: 'expired' });
+            this.resolveQuestion(entry.question, resolution);
         }
     }
 
@@ -91,7 +101,7 @@ export class PendingQuestions {
         const question = { ...pendingQuestion, resolution };
         this.publishQuestion(question);
         this.entries.delete(question.id);
-        this.transcript.appendMessage({ role: 'question', question });
+        this.transcript.appendMessage({ role: 'question', question: summarizeQuestion(question) });
     }
 
     private publishQuestion(question: Question): void {

@@ -1,10 +1,18 @@
-import { type AgentFailure, type AgentSession, getErrorMessage, hasErrorCode } from '@sidedesk/protocol';
+import {
+    type AgentFailure,
+    type AgentSession,
+    type ChatImage,
+    getErrorMessage,
+    hasErrorCode,
+    isTurnInProgress,
+} from '@sidedesk/protocol';
 import type { DriverEvent } from '../agents/agentDriver';
-import { launchAgent, type RunningAgent } from '../agents/launchAgent';
+import { AgentLink } from './AgentLink';
+import { applyContentEvent } from './applyContentEvent';
 import { type AnswerSubmission, PendingQuestions } from './PendingQuestions';
 import { readBranchName } from './readBranchName';
 import type { SessionServices } from './sessionServices';
-import { Transcript } from './Transcript';
+import { Transcript, type UserInput } from './Transcript';
 
 const DAEMON_STOPPED: AgentFailure = { cause: 'daemon_stopped', text: '' };
 
@@ -12,41 +20,52 @@ interface Turn {
     startedBy: 'user' | 'agent';
 }
 
-/** Runs one session: starts its agent on demand, feeds it the queued messages one turn at a time, and tracks its state. */
+/** Runs one session: feeds its agent the queued messages one turn at a time, and tracks its state. */
 export class SessionController {
     readonly transcript: Transcript;
+    readonly agent: AgentLink;
     private readonly questions: PendingQuestions;
-    private agent?: RunningAgent;
-    private agentLaunch?: Promise<RunningAgent>;
     private turn?: Turn;
-    private isStopped = false;
 
     constructor(
-        private session: AgentSession,
+        private readonly sessionId: string,
         private readonly services: SessionServices,
     ) {
-        this.transcript = new Transcript(session.id, services);
-        this.questions = new PendingQuestions(session, services, this.transcript);
+        this.transcript = new Transcript(sessionId, services);
+        this.questions = new PendingQuestions(this.session, services, this.transcript);
+        this.agent = new AgentLink(sessionId, services, (event) => this.handleAgentEvent(event));
     }
 
-    sendMessage(messageId: string, text: string): void {
-        this.transcript.queueUserMessage(text, messageId);
+    get session(): AgentSession {
+        return this.services.sessionStore.getSession(this.sessionId);
+    }
+
+    sendMessage(messageId: string, input: UserInput): void {
+        this.transcript.queueUserMessage(input, messageId);
         this.startNextTurn();
     }
 
-    /** A text answer is also added to the conversation, under `messageId` if that is given. */
-    answerQuestion(questionId: string, submission: AnswerSubmission, messageId?: string): void {
+    /** A text answer is also added to the conversation, as `message` if that is given. */
+    answerQuestion(
+        questionId: string,
+        submission: AnswerSubmission,
+        message?: { id: string; images?: ChatImage[] },
+    ): void {
         const { answer } = submission;
+        const encodedImages = this.services.imageStore.encodeImages(message?.images);
         const requestId = this.questions.recordAnswer(questionId, submission);
         if (answer.type === 'text') {
-            this.transcript.appendMessage({ role: 'user', text: answer.text, delivery: 'sent' }, messageId);
+            this.transcript.appendMessage(
+                { role: 'user', text: answer.text, images: message?.images, delivery: 'sent' },
+                message?.id,
+            );
         }
-        this.agent?.driver.answerQuestion(requestId, answer);
+        this.agent.driver?.answerQuestion(requestId, answer, encodedImages);
         this.publishActivity();
     }
 
     interruptTurn(): void {
-        if (this.turn && this.agent) {
+        if (this.turn && this.agent.driver) {
             this.agent.driver.interruptTurn();
         } else if (this.turn) {
             // The agent is still starting, so it never received the prompt.
@@ -55,68 +74,55 @@ export class SessionController {
         }
     }
 
-    /** Fails the turn that an earlier daemon process left running. */
-    recoverInterruptedTurn(): void {
-        this.failTurn(DAEMON_STOPPED);
+    /** Ends the daemon's own process, or stops following the one on the computer. */
+    finishSession(): void {
+        this.abandonTurn();
+        this.services.sessionStore.updateSession(this.sessionId, {
+            state: 'finished',
+            failure: undefined,
+            externalControl: undefined,
+        });
     }
 
-    stop(): void {
-        this.isStopped = true;
-        if (this.turn) {
+    /** For the daemon's shutdown, and for a session that an earlier daemon process left active. */
+    handleDaemonStop(): void {
+        if (this.session.externalControl) {
+            this.finishSession();
+        } else {
             this.failTurn(DAEMON_STOPPED);
         }
-        this.releaseAgent();
+    }
+
+    private beginTurn(startedBy: Turn['startedBy']): Turn {
+        this.turn ??= { startedBy };
+        this.agent.cancelIdleRelease();
+        this.publishActivity({ isUnattended: false, isArchived: undefined, failure: undefined });
+        return this.turn;
     }
 
     private startNextTurn(): void {
-        const text = this.turn ? undefined : this.transcript.takeQueuedText();
-        if (text !== undefined) {
-            this.turn = { startedBy: 'user' };
-            this.updateSession({ state: 'running', isUnattended: false });
-            void this.deliverPrompt(this.turn, text);
+        const input = this.turn ? undefined : this.transcript.takeQueuedInput();
+        if (input) {
+            void this.deliverPrompt(this.beginTurn('user'), input);
         }
     }
 
-    private async deliverPrompt(turn: Turn, text: string): Promise<void> {
+    private async deliverPrompt(turn: Turn, { text, images }: UserInput): Promise<void> {
         try {
-            const agent = await (this.agentLaunch ??= this.startAgent());
+            const driver = await this.agent.getDriver();
             if (this.turn === turn) {
-                agent.driver.sendPrompt(text);
+                driver.sendPrompt({ text, images: this.services.imageStore.encodeImages(images) });
             }
         } catch (error) {
-            this.agentLaunch = undefined;
             if (this.turn === turn) {
                 this.handleError(error);
             }
         }
     }
 
-    private async startAgent(): Promise<RunningAgent> {
-        const { agentCatalog, sessionStore, sharedDirectories } = this.services;
-        const agent = await launchAgent(this.services, await agentCatalog.getInstalledAgent(this.session.agentId), {
-            workingDirectory: await sharedDirectories.resolveSharedDirectory(this.session.workingDirectory),
-            conversationId: sessionStore.getConversationId(this.session.id),
-            emitEvent: (event) => this.handleAgentEvent(agent, event),
-        });
-        this.agent = agent;
-        void agent.exited.then((failure) => this.handleAgentEvent(agent, { type: 'turnFailed', failure }));
-        if (this.isStopped) {
-            this.releaseAgent();
-        }
-        return agent;
-    }
-
-    private releaseAgent(): void {
-        void this.agent?.terminateTree();
-        this.agent = undefined;
-        this.agentLaunch = undefined;
-    }
-
-    private handleAgentEvent(agent: RunningAgent, event: DriverEvent): void {
+    private handleAgentEvent(event: DriverEvent): void {
         try {
-            if (agent === this.agent) {
-                this.applyEvent(event);
-            }
+            this.applyEvent(event);
         } catch (error) {
             this.handleError(error);
         }
@@ -124,29 +130,30 @@ export class SessionController {
 
     private applyEvent(event: DriverEvent): void {
         switch (event.type) {
-            case 'conversationStarted':
-                return this.services.sessionStore.saveConversationId(this.session.id, event.conversationId);
-            case 'autonomousTurnStarted':
-                this.turn ??= { startedBy: 'agent' };
-                return this.publishActivity();
-            case 'inputConfirmed':
-                return this.transcript.confirmSentMessages();
-            case 'text':
-                return this.transcript.appendAgentText(event.text);
-            case 'tool':
-                return this.transcript.applyToolChanges(event.toolCallId, event.changes);
+            case 'turnStarted':
+                this.beginTurn(event.startedBy);
+                return;
             case 'question':
-                this.questions.addQuestion(event);
-                return this.publishActivity();
+                this.questions.addQuestion(event.requestId, event);
+                return this.publishActivity({ isArchived: undefined });
             case 'questionWithdrawn':
-                this.questions.expireQuestion(event.requestId);
+                this.questions.closeQuestion(event.requestId, { state: 'expired' });
+                return this.publishActivity();
+            case 'questionAnsweredOnComputer':
+                this.questions.closeQuestion(event.requestId, {
+                    state: 'answered',
+                    answeredBy: 'computer',
+                    deviceName: '',
+                });
                 return this.publishActivity();
             case 'turnEnded':
                 this.transcript.confirmSentMessages();
                 return this.endTurn();
             case 'turnFailed':
                 // An agent that exits between turns loses nothing: the next message resumes it.
-                return this.session.state === 'idle' ? this.releaseAgent() : this.failTurn(event.failure);
+                return this.session.state === 'idle' ? this.agent.release() : this.failTurn(event.failure);
+            default:
+                return applyContentEvent(this.services, this.sessionId, this.transcript, event);
         }
     }
 
@@ -154,26 +161,38 @@ export class SessionController {
         const isUnattended = this.closeTurn();
         this.startNextTurn();
         if (!this.turn) {
-            this.updateSession({ state: 'idle', isUnattended });
-            this.refreshBranch().catch((error: unknown) =>
-                this.services.logger.error({ err: error }, 'Cannot store branch'),
-            );
+            this.publishActivity({ isUnattended });
+            this.agent.scheduleIdleRelease();
+            void readBranchName(this.session.workingDirectory, this.services.loginShell)
+                .then((branch) => this.services.sessionStore.updateSession(this.sessionId, { branch }))
+                .catch((error: unknown) => this.services.logger.warn({ err: error }, 'Cannot store branch'));
         }
     }
 
     /** Also ends the process, so that the next message starts one that has, for example, a renewed login. */
-    private failTurn(failure: AgentFailure): void {
-        this.releaseAgent();
+    private failTurn({ text, ...failure }: AgentFailure): void {
+        const isUnattended = this.abandonTurn();
+        this.transcript.appendMessage({ role: 'failure', text, ...failure });
+        this.publishActivity({ state: 'failed', failure, isUnattended });
+    }
+
+    /** Returns whether the turn was unattended. */
+    private abandonTurn(): boolean {
+        this.agent.release();
         const isUnattended = this.closeTurn();
         this.transcript.failUnconfirmedMessages();
-        this.transcript.appendMessage({ role: 'failure', ...failure });
-        this.updateSession({ state: 'failed', isUnattended });
+        return isUnattended;
     }
 
     /** Returns whether the turn was unattended. */
     private closeTurn(): boolean {
+        const { session } = this;
         const isUnattended = this.turn?.startedBy === 'agent' || !this.transcript.hasSubscribers();
         this.turn = undefined;
+        if (isTurnInProgress(session) && session.externalControl !== 'exclusive') {
+            // Compared with times that the agent wrote, so it is not the injected clock's.
+            this.services.sessionStore.saveRecordedUntil(this.sessionId, Date.now());
+        }
         this.questions.expireAllQuestions();
         this.transcript.endTurn();
         return isUnattended;
@@ -188,21 +207,13 @@ export class SessionController {
         }
     }
 
-    private async refreshBranch(): Promise<void> {
-        const branch = await readBranchName(this.session.workingDirectory, this.services.loginShell);
-        if (branch !== this.session.branch && !this.isStopped) {
-            this.updateSession({ branch });
-        }
-    }
-
-    private publishActivity(): void {
+    private publishActivity(changes?: Partial<AgentSession>): void {
         const stateWithoutQuestions = this.turn ? 'running' : 'idle';
-        this.updateSession({ state: this.questions.hasQuestions() ? 'waiting' : stateWithoutQuestions });
-    }
-
-    private updateSession(changes: Partial<AgentSession>): void {
-        this.session = { ...this.session, ...changes, updatedAt: this.services.getTime() };
-        this.services.sessionStore.saveSession(this.session);
-        this.services.connections.broadcastEvent('session.update', this.session);
+        const state = this.questions.hasQuestions() ? 'waiting' : stateWithoutQuestions;
+        this.services.sessionStore.updateSession(this.sessionId, {
+            state,
+            updatedAt: this.services.getTime(),
+            ...changes,
+        });
     }
 }

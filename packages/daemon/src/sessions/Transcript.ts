@@ -1,35 +1,48 @@
 import { randomUUID } from 'node:crypto';
-import type { ChatContent, ChatMessage, DaemonEventBody, ToolInvocation } from '@sidedesk/protocol';
+import type {
+    ChatContent,
+    ChatMessage,
+    ChatPage,
+    DaemonEventBody,
+    DaemonEventName,
+    ToolInvocation,
+} from '@sidedesk/protocol';
+import type { History } from '../agents/conversationSource';
 import type { DeviceConnection } from '../transport/DeviceConnections';
+import { AgentTextStream } from './AgentTextStream';
+import { mergeToolChanges } from './contentLimits';
+import { addMarkdownBlocks } from './parseMarkdown';
 import type { SessionServices } from './sessionServices';
+import { storeHistory } from './storeHistory';
 
-/** Streamed text is stored and sent at most this often. */
-const TEXT_FLUSH_INTERVAL_MS = 50;
-const MAX_AGENT_MESSAGE_LENGTH = 64_000;
-const MAX_TOOL_TEXT_LENGTH = 8000;
-const NEW_TOOL_INVOCATION: ToolInvocation = { toolKind: 'other', text: '', output: '', status: 'running' };
+/** A larger import is sent as a new snapshot. */
+const MAX_IMPORT_UPDATE_COUNT = 20;
 
-function truncateToolText(text: string): string {
-    const omittedLength = text.length - MAX_TOOL_TEXT_LENGTH;
-    return omittedLength > 0 ? `${text.slice(0, MAX_TOOL_TEXT_LENGTH)}\n… ${omittedLength} more characters` : text;
-}
+export type UserInput = Pick<Extract<ChatContent, { role: 'user' }>, 'text' | 'images'>;
 
 /** One session's messages. Each change is stored, then sent to the devices that are viewing the session. */
 export class Transcript {
+    readonly agentText: AgentTextStream;
     private readonly subscribers = new Set<DeviceConnection>();
     private readonly toolMessages = new Map<string, ChatMessage>();
-    private streamingMessage?: ChatMessage;
-    private unflushedText = '';
-    private flushTimer?: NodeJS.Timeout;
 
     constructor(
         private readonly sessionId: string,
         private readonly services: SessionServices,
-    ) {}
+    ) {
+        this.agentText = new AgentTextStream(services, {
+            insertMessage: (text) => this.insertMessage({ role: 'agent', text }, randomUUID()),
+            publishDelta: (delta) => this.publishEvent('message.delta', delta),
+        });
+    }
+
+    readPage(beforeSequence?: number): ChatPage {
+        const page = this.services.messageStore.readPage(this.sessionId, beforeSequence);
+        return { ...page, messages: page.messages.map(addMarkdownBlocks) };
+    }
 
     addSubscriber(connection: DeviceConnection): void {
-        const { sessionId } = this;
-        connection.sendEvent('message.snapshot', { sessionId, ...this.services.messageStore.readPage(sessionId) });
+        connection.sendEvent('message.snapshot', { sessionId: this.sessionId, ...this.readPage() });
         this.subscribers.add(connection);
     }
 
@@ -48,21 +61,21 @@ export class Transcript {
     }
 
     appendMessage(content: ChatContent, id: string = randomUUID()): ChatMessage {
-        this.endAgentMessage();
+        this.agentText.endMessage();
         return this.insertMessage(content, id);
     }
 
     /** Does not end the agent's message, so that its text is not split by a message sent during the turn. */
-    queueUserMessage(text: string, id: string): void {
-        this.insertMessage({ role: 'user', text, delivery: 'queued' }, id);
+    queueUserMessage(input: UserInput, id: string): void {
+        this.insertMessage({ role: 'user', ...input, delivery: 'queued' }, id);
     }
 
-    /** Marks the oldest queued message as sent, moves it to the end of the conversation and returns its text. */
-    takeQueuedText(): string | undefined {
+    /** Marks the oldest queued message as sent, moves it to the end of the conversation and returns it. */
+    takeQueuedInput(): UserInput | undefined {
         for (const { id, content } of this.services.messageStore.listUnsettledMessages(this.sessionId)) {
             if (content.role === 'user' && content.delivery === 'queued') {
                 this.appendMessage({ ...content, delivery: 'sent' }, id);
-                return content.text;
+                return content;
             }
         }
         return undefined;
@@ -84,30 +97,27 @@ export class Transcript {
         }
     }
 
-    appendAgentText(text: string): void {
-        if (this.streamingMessage) {
-            this.unflushedText += text;
-            this.flushTimer ??= setTimeout(() => this.flushTextOnTimer(), TEXT_FLUSH_INTERVAL_MS);
-        } else if (text.trim() !== '') {
-            this.streamingMessage = this.appendMessage({ role: 'agent', text });
-        }
-    }
-
     applyToolChanges(toolCallId: string, changes: Partial<ToolInvocation>): void {
         const message = this.toolMessages.get(toolCallId);
-        const content: ChatContent = {
-            ...(message?.content.role === 'tool' ? message.content : NEW_TOOL_INVOCATION),
-            ...changes,
-            ...(changes.text && { text: truncateToolText(changes.text) }),
-            ...(changes.output && { output: truncateToolText(changes.output) }),
-            role: 'tool',
-        };
+        const content = mergeToolChanges(message?.content, changes);
         this.toolMessages.set(toolCallId, message ? this.updateMessage(message, content) : this.appendMessage(content));
+    }
+
+    importHistory(history: History): void {
+        const messages = storeHistory(this.services, this.sessionId, history);
+        messages
+            .filter(({ content }) => content.role === 'tool' && content.status === 'running')
+            .forEach((message) => this.toolMessages.set(message.id, message));
+        if (messages.length > MAX_IMPORT_UPDATE_COUNT) {
+            this.publishEvent('message.snapshot', { sessionId: this.sessionId, ...this.readPage() });
+        } else {
+            messages.forEach((message) => this.publishMessage(message));
+        }
     }
 
     /** Stores the remaining text, and marks tool calls that never reported a result as failed. */
     endTurn(): void {
-        this.endAgentMessage();
+        this.agentText.endMessage();
         this.toolMessages.clear();
         for (const message of this.services.messageStore.listUnsettledMessages(this.sessionId)) {
             if (message.content.role === 'tool') {
@@ -118,55 +128,21 @@ export class Transcript {
 
     private insertMessage(content: ChatContent, id: string): ChatMessage {
         const { messageStore, getTime } = this.services;
-        const message = messageStore.appendMessage({ id, sessionId: this.sessionId, createdAt: getTime(), content });
-        this.publishEvent('message.update', message);
-        return message;
+        return this.publishMessage(
+            messageStore.appendMessage({ id, sessionId: this.sessionId, createdAt: getTime(), content }),
+        );
     }
 
     private updateMessage(message: ChatMessage, content: ChatContent): ChatMessage {
-        const updatedMessage = { ...message, content };
-        this.services.messageStore.saveContent(updatedMessage);
-        this.publishEvent('message.update', updatedMessage);
-        return updatedMessage;
+        return this.publishMessage(this.services.messageStore.saveContent(message, content));
     }
 
-    private endAgentMessage(): void {
-        this.flushText();
-        this.streamingMessage = undefined;
+    private publishMessage(message: ChatMessage): ChatMessage {
+        this.publishEvent('message.update', addMarkdownBlocks(message));
+        return message;
     }
 
-    private flushTextOnTimer(): void {
-        try {
-            this.flushText();
-        } catch (error) {
-            // The text stays in `unflushedText`, and the next flush stores it or fails the turn.
-            this.services.logger.error({ err: error }, 'Cannot store agent text');
-        }
-    }
-
-    private flushText(): void {
-        clearTimeout(this.flushTimer);
-        this.flushTimer = undefined;
-        const message = this.streamingMessage;
-        if (message?.content.role !== 'agent' || this.unflushedText === '') {
-            return;
-        }
-        const text = message.content.text + this.unflushedText;
-        const updatedMessage: ChatMessage = { ...message, content: { role: 'agent', text } };
-        this.services.messageStore.saveContent(updatedMessage);
-        this.publishEvent('message.delta', {
-            sessionId: this.sessionId,
-            messageId: message.id,
-            text: this.unflushedText,
-        });
-        this.unflushedText = '';
-        this.streamingMessage = text.length < MAX_AGENT_MESSAGE_LENGTH ? updatedMessage : undefined;
-    }
-
-    private publishEvent<Name extends 'message.update' | 'message.delta'>(
-        name: Name,
-        body: DaemonEventBody<Name>,
-    ): void {
+    private publishEvent<Name extends DaemonEventName>(name: Name, body: DaemonEventBody<Name>): void {
         this.subscribers.forEach((connection) => connection.sendEvent(name, body));
     }
 }

@@ -1,27 +1,34 @@
-import { randomUUID } from 'node:crypto';
 import type {
     agentMethods,
-    AgentSession,
+    AgentSummary,
     HelloResult,
-    MethodParams,
     questionMethods,
     sessionDeviceEvents,
     sessionMethods,
 } from '@sidedesk/protocol';
-import { AgentCatalog } from '../agents/AgentCatalog';
+import type { AgentCatalog } from '../agents/AgentCatalog';
 import type { AgentDefinition } from '../agents/agentDriver';
+import type { AgentRegistration } from '../agents/RegisteredAgents';
+import type { ControlCall } from '../control/controlCall';
 import type { DaemonContext } from '../daemonContext';
 import type { EventHandlers, RequestHandlers } from '../transport/handlers';
-import { deriveTopic } from './deriveTopic';
-import { assertDirectoryTrusted, trustDirectory } from './directoryTrust';
-import { MessageStore } from './MessageStore';
-import { QuestionStore } from './QuestionStore';
-import { readBranchName } from './readBranchName';
-import { SessionController } from './SessionController';
-import type { SessionServices } from './sessionServices';
-import { SessionStore } from './SessionStore';
+import { createChatHandlers } from './chatHandlers';
+import { ExternalSessions } from './external/ExternalSessions';
+import { createImageHandlers } from './images/imageHandlers';
+import { SessionControllers } from './SessionControllers';
+import { createSessionListHandlers } from './sessionListHandlers';
+import { createSessionServices } from './sessionServices';
 
-export type SessionControlHandlers = object;
+export interface SessionControlHandlers {
+    'agents.list': () => Promise<AgentSummary[]>;
+    'agents.add': (registration: AgentRegistration) => Promise<void>;
+    'agents.remove': (params: { name: string }) => void;
+    /** Resolves with the hook's output, or with none when the answer is not a device's to give. */
+    'hooks.answer': (
+        params: { agentId: string; inputText: string },
+        call: ControlCall<never>,
+    ) => Promise<string | undefined>;
+}
 
 export interface SessionFeature {
     agentCatalog: AgentCatalog;
@@ -32,104 +39,50 @@ export interface SessionFeature {
     stop: () => void;
 }
 
-async function prepareSession(services: SessionServices, params: MethodParams<'session.start'>): Promise<AgentSession> {
-    const workingDirectory = await services.sharedDirectories.resolveSharedDirectory(params.workingDirectory);
-    const { definition } = await services.agentCatalog.getInstalledAgent(params.agentId);
-    if (params.shouldTrustDirectory) {
-        trustDirectory(services.database, workingDirectory);
-    }
-    assertDirectoryTrusted(services.database, workingDirectory);
-    return {
-        id: randomUUID(),
-        agentId: definition.id,
-        agentName: definition.name,
-        topic: deriveTopic(params.text),
-        workingDirectory,
-        branch: await readBranchName(workingDirectory, services.loginShell),
-        state: 'running',
-        isUnattended: false,
-        startedAt: services.getTime(),
-        updatedAt: services.getTime(),
-    };
-}
-
 export function createSessionFeature(context: DaemonContext, agents: AgentDefinition[]): SessionFeature {
-    const agentCatalog = new AgentCatalog(agents, context.loginShell);
-    const sessionStore = new SessionStore(context.database);
-    const messageStore = new MessageStore(context.database);
-    const questionStore = new QuestionStore(context.database);
-    const services: SessionServices = { ...context, agentCatalog, sessionStore, messageStore, questionStore };
-    const controllers = new Map<string, SessionController>();
-
-    function getController(sessionId: string): SessionController {
-        const controller =
-            controllers.get(sessionId) ?? new SessionController(sessionStore.getSession(sessionId), services);
-        controllers.set(sessionId, controller);
-        return controller;
-    }
-
-    sessionStore
-        .listSessions()
-        .filter(({ state }) => state === 'running' || state === 'waiting')
-        .forEach(({ id }) => getController(id).recoverInterruptedTurn());
+    const services = createSessionServices(context, agents);
+    const { agentCatalog, agentOptionStore, sessionStore, questionStore, imageStore, highlighter } = services;
+    const controllers = new SessionControllers(services);
+    controllers.stopSessions();
+    const externalSessions = new ExternalSessions(services, controllers, agents);
 
     return {
         agentCatalog,
-        controlHandlers: {},
+        controlHandlers: {
+            'agents.list': () => agentCatalog.listAgents(),
+            'agents.add': (registration) => agentCatalog.registerAgent(registration),
+            'agents.remove': ({ name }) => agentCatalog.unregisterAgent(name),
+            'hooks.answer': ({ agentId, inputText }, { signal }) =>
+                externalSessions.answerHook(agentId, inputText, signal),
+        },
         requestHandlers: {
             'agent.list': async () => ({ agents: await agentCatalog.listAgents() }),
-            'session.start': async (params) => {
-                const session = await prepareSession(services, params);
-                sessionStore.saveSession(session);
-                getController(session.id).sendMessage(randomUUID(), params.text);
-                return { session };
-            },
-            'session.send': ({ sessionId, messageId, text, questionId }, { device }) => {
-                const controller = getController(sessionId);
-                if (controller.transcript.hasAcceptedMessage(messageId)) {
-                    return {};
-                }
-                if (questionId) {
-                    const answer = { type: 'text', text } as const;
-                    controller.answerQuestion(
-                        questionId,
-                        { answer, answeredBy: 'phone', deviceName: device.name },
-                        messageId,
-                    );
-                } else {
-                    controller.sendMessage(messageId, text);
-                }
-                return {};
-            },
-            'session.interrupt': ({ sessionId }) => {
-                getController(sessionId).interruptTurn();
-                return {};
-            },
-            'session.subscribe': ({ sessionId }, connection) => {
-                const { transcript } = getController(sessionId);
-                transcript.addSubscriber(connection);
-                connection.onClose(() => transcript.removeSubscriber(connection));
-                return {};
-            },
-            'session.history': ({ sessionId, beforeSequence }) => messageStore.readPage(sessionId, beforeSequence),
-            answer: ({ questionId, answer, source }, { device }) => {
-                const { sessionId } = questionStore.getQuestion(questionId);
-                getController(sessionId).answerQuestion(questionId, {
-                    answer,
-                    answeredBy: source,
-                    deviceName: device.name,
-                });
-                return { question: questionStore.getQuestion(questionId) };
-            },
+            'agent.options': (location) => agentOptionStore.getOptions(location),
+            'code.highlight': async ({ text, language }) => ({
+                spansByLine: await highlighter.highlightLines(text, language),
+            }),
+            ...createChatHandlers(services, controllers, externalSessions),
+            ...createImageHandlers(imageStore),
+            ...createSessionListHandlers(sessionStore, controllers),
         },
         eventHandlers: {
             'session.unsubscribe': ({ sessionId }, connection) =>
-                controllers.get(sessionId)?.transcript.removeSubscriber(connection),
+                controllers.findController(sessionId)?.transcript.removeSubscriber(connection),
         },
-        getOverview: () => ({
-            sessions: sessionStore.listSessions(),
-            pendingQuestions: questionStore.listPendingQuestions(),
-        }),
-        stop: () => controllers.forEach((controller) => controller.stop()),
+        getOverview: () => {
+            externalSessions.requestScan();
+            const { sessions } = sessionStore.listSessions({ searchText: '', isArchived: false });
+            const olderActiveSessions = sessionStore
+                .listActiveSessions()
+                .filter((active) => !sessions.some(({ id }) => id === active.id));
+            return {
+                sessions: [...sessions, ...olderActiveSessions],
+                pendingQuestions: questionStore.listPendingQuestions(),
+            };
+        },
+        stop: () => {
+            externalSessions.stop();
+            controllers.stopSessions();
+        },
     };
 }

@@ -11,7 +11,7 @@ function describeResolution({ resolution, options }: Question): string {
         return questionStrings.expired;
     }
     const { answer, answeredBy, deviceName } = resolution;
-    const chosenOption = options.find(({ id }) => answer.type === 'option' && id === answer.optionId);
+    const chosenOption = options.find(({ id }) => answer?.type === 'option' && id === answer.optionId);
     return `${chosenOption?.label ?? questionStrings.answeredWithText} · ${questionStrings.formatAnsweredOn(answeredBy, deviceName)}`;
 }
 

@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 async function openNewSession(script) {
     const app = await renderPairedApp({
-        'agent.list': { agents: [{ id: 'claude', name: 'Claude Code', isInstalled: true }] },
+        'agent.list': { agents: [{ id: 'claude', name: 'Claude Code', isInstalled: true, hasChat: true }] },
         'share.list': { directories: [{ path: '/home/ada/code', label: 'code' }] },
         'session.start': () => Promise.reject(new ProtocolError('directory_not_trusted', '')),
         ...script,
@@ -14,7 +14,9 @@ async function openNewSession(script) {
 }
 
 it('names the agents to install when none is found', async () => {
-    await openNewSession({ 'agent.list': { agents: [{ id: 'claude', name: 'Claude Code', isInstalled: false }] } });
+    await openNewSession({
+        'agent.list': { agents: [{ id: 'claude', name: 'Claude Code', isInstalled: false, hasChat: true }] },
+    });
 
     expect(await screen.findByText(/Install one of these on your computer: Claude Code/)).toBeVisible();
 });

@@ -1,50 +1,82 @@
-import { randomUUID } from 'node:crypto';
 import { Readable, Writable } from 'node:stream';
 import * as acp from '@agentclientprotocol/sdk';
-import { type Answer, getErrorMessage } from '@sidedesk/protocol';
-import type { AgentDriver, DriverOptions } from '../agentDriver';
+import { type Answer, getErrorMessage, type SessionSettings } from '@sidedesk/protocol';
+import { z } from 'zod';
+import type { AgentDriver, DriverOptions, EncodedImage, Prompt } from '../agentDriver';
 import { classifyFailure } from '../classifyFailure';
+import { formatAnswerText } from '../formatAnswerText';
 import { formatToolInput } from '../formatToolInput';
-import { convertPermissionOption, describeRequestedAction, describeToolChanges } from './acpToolCalls';
+import { AcpQuestions } from './AcpQuestions';
+import { AcpSettings } from './AcpSettings';
+import { describeContentUpdate } from './describeContentUpdate';
 
 const AUTHENTICATION_REQUIRED_CODE = -32000;
 const EXIT_REPORT_TIMEOUT_MS = 3000;
+const INITIALIZATION_TIMEOUT_MS = 90_000;
+/** Gemini reports a change of mode as agent text. */
+const MODE_UPDATE_PATTERN = /^\[MODE_UPDATE\] (\w+)$/;
+
+function createContentBlocks({ text, images }: Prompt): acp.ContentBlock[] {
+    const imageBlocks = images.map(({ mimeType, base64 }) => ({ type: 'image' as const, mimeType, data: base64 }));
+    return text === '' ? imageBlocks : [{ type: 'text', text }, ...imageBlocks];
+}
 
 /** Drives an agent over the Agent Client Protocol. */
 export class AcpDriver implements AgentDriver {
-    private readonly connection: acp.ClientConnection;
-    private readonly permissionResolvers = new Map<string, (outcome: acp.RequestPermissionOutcome) => void>();
-    /** Undefined until the session is open, which also excludes the history that `session/load` replays. */
+    private readonly agent: acp.ClientConnection['agent'];
+    private readonly questions: AcpQuestions;
+    private readonly settings: AcpSettings;
     private sessionId?: string;
-    /** The text that the running turn has yet to send. */
-    private nextPrompt?: string;
-    private isPromptConfirmed = true;
+    /** What the running turn has yet to send. */
+    private nextPrompt?: Prompt;
+    /** Content that arrives while it is `none` is the history that `session/load` replays. */
+    private promptState: 'none' | 'sent' | 'confirmed' = 'none';
+    private turnStartedBy?: 'user' | 'agent';
 
     constructor(private readonly options: DriverOptions) {
-        this.connection = acp
+        this.questions = new AcpQuestions(options.emitEvent);
+        this.agent = acp
             .client({ name: 'sidedesk' })
-            .onRequest('session/request_permission', ({ params }) => this.handlePermissionRequest(params))
+            .onRequest('session/request_permission', ({ params, signal }) => {
+                this.handleContent({ ...params.toolCall, sessionUpdate: 'tool_call_update' });
+                return this.questions.askPermission(params, signal);
+            })
+            .onRequest('elicitation/create', ({ params, signal }) => this.questions.askElicitation(params, signal))
             .onNotification('session/update', ({ params }) => this.handleUpdate(params))
-            .connect(acp.ndJsonStream(Writable.toWeb(options.stdin), Readable.toWeb(options.stdout)));
+            .onNotification('_qwencode/end_turn', z.unknown(), () => this.endTurn('agent'))
+            .connect(acp.ndJsonStream(Writable.toWeb(options.stdin), Readable.toWeb(options.stdout))).agent;
+        this.settings = new AcpSettings(this.agent, options);
     }
 
-    sendPrompt(text: string): void {
-        this.nextPrompt = text;
+    sendPrompt(prompt: Prompt): void {
+        this.nextPrompt = prompt;
+        this.turnStartedBy = 'user';
         this.runTurn().then(
-            () => this.options.emitEvent({ type: 'turnEnded' }),
+            () => this.endTurn('user'),
             (error: unknown) => this.handleTurnError(error),
         );
     }
 
-    answerQuestion(requestId: string, answer: Answer): void {
-        if (answer.type === 'text') {
-            // A permission reply carries no text, so the prompt is cancelled and the text is sent as the next one.
+    answerQuestion(requestId: string, answer: Answer, images: EncodedImage[]): void {
+        const pendingQuestion = this.questions.findQuestion(requestId);
+        const isReplied = pendingQuestion?.sendReply(answer);
+        if (pendingQuestion && !isReplied && answer.type !== 'option') {
+            // A reply carries no free text, so the prompt is cancelled and the text is sent as the next one.
             this.cancelPrompt();
-            this.nextPrompt = answer.text;
-            return;
+            const prompt = { text: formatAnswerText(pendingQuestion.question, answer), images };
+            if (this.turnStartedBy === 'user') {
+                this.nextPrompt = prompt;
+            } else {
+                this.sendPrompt(prompt);
+            }
         }
-        this.permissionResolvers.get(requestId)?.({ outcome: 'selected', optionId: answer.optionId });
-        this.permissionResolvers.delete(requestId);
+    }
+
+    changeSettings(changes: SessionSettings): void {
+        this.settings.requestChanges(changes);
+        if (this.sessionId) {
+            this.settings.sendChanges(this.sessionId).catch((error: unknown) => this.handleTurnError(error));
+        }
     }
 
     interruptTurn(): void {
@@ -54,80 +86,100 @@ export class AcpDriver implements AgentDriver {
 
     private async runTurn(): Promise<void> {
         const sessionId = (this.sessionId ??= await this.openSession());
-        while (this.nextPrompt !== undefined) {
-            const text = this.nextPrompt;
+        await this.settings.sendChanges(sessionId);
+        while (this.nextPrompt) {
+            const prompt = createContentBlocks(this.nextPrompt);
             this.nextPrompt = undefined;
-            this.isPromptConfirmed = false;
-            await this.connection.agent.request('session/prompt', { sessionId, prompt: [{ type: 'text', text }] });
+            this.promptState = 'sent';
+            await this.agent.request('session/prompt', { sessionId, prompt });
+        }
+    }
+
+    private endTurn(startedBy: 'user' | 'agent'): void {
+        if (this.turnStartedBy === startedBy) {
+            this.turnStartedBy = undefined;
+            this.options.emitEvent({ type: 'turnEnded' });
         }
     }
 
     private async openSession(): Promise<string> {
-        const { agent } = this.connection;
         const { conversationId, workingDirectory } = this.options;
-        const { agentCapabilities } = await agent.request('initialize', {
+        const timeoutError = new Error('The command does not answer over the Agent Client Protocol.');
+        const timer = setTimeout(() => this.handleTurnError(timeoutError), INITIALIZATION_TIMEOUT_MS).unref();
+        const { agentCapabilities } = await this.agent.request('initialize', {
             protocolVersion: acp.PROTOCOL_VERSION,
-            clientCapabilities: {},
+            clientCapabilities: { elicitation: { form: {} } },
         });
-        const sessionParams: acp.NewSessionRequest = { cwd: workingDirectory, mcpServers: [] };
+        clearTimeout(timer);
+        const params: acp.NewSessionRequest = { cwd: workingDirectory, mcpServers: [] };
         if (conversationId && agentCapabilities?.loadSession) {
-            await agent.request('session/load', { ...sessionParams, sessionId: conversationId });
+            this.settings.readReport(
+                await this.agent.request('session/load', { ...params, sessionId: conversationId }),
+            );
             return conversationId;
         }
-        return (await agent.request('session/new', sessionParams)).sessionId;
+        const session = await this.agent.request('session/new', params);
+        this.settings.readReport(session);
+        return session.sessionId;
     }
 
     private cancelPrompt(): void {
         if (this.sessionId) {
-            this.connection.agent
+            this.agent
                 .notify('session/cancel', { sessionId: this.sessionId })
                 .catch((error: unknown) => this.handleTurnError(error));
         }
-        for (const [requestId, resolveOutcome] of this.permissionResolvers) {
-            resolveOutcome({ outcome: 'cancelled' });
-            this.options.emitEvent({ type: 'questionWithdrawn', requestId });
-        }
-        this.permissionResolvers.clear();
+        this.questions.cancelQuestions();
     }
 
     private handleUpdate({ sessionId, update }: acp.SessionNotification): void {
-        if (sessionId !== this.sessionId) {
+        if (update.sessionUpdate === 'available_commands_update') {
+            const commands = update.availableCommands.map(({ name, description }) => ({
+                id: name,
+                name: `/${name}`,
+                description,
+            }));
+            this.options.emitEvent({ type: 'options', options: { commands } });
+        }
+        if (sessionId !== this.sessionId || this.promptState === 'none') {
             return;
         }
-        if (update.sessionUpdate === 'agent_message_chunk' && update.content.type === 'text') {
-            this.confirmInput(sessionId);
-            this.options.emitEvent({ type: 'text', text: update.content.text });
-        } else if (update.sessionUpdate === 'tool_call' || update.sessionUpdate === 'tool_call_update') {
-            this.confirmInput(sessionId);
-            this.options.emitEvent({
-                type: 'tool',
-                toolCallId: update.toolCallId,
-                changes: describeToolChanges(update),
-            });
+        if (update.sessionUpdate === 'current_mode_update') {
+            this.settings.adoptChanges({ modeId: update.currentModeId });
+        } else if (update.sessionUpdate === 'config_option_update') {
+            this.settings.adoptChanges(this.settings.readReport(update));
+        } else if (update.sessionUpdate === 'session_info_update' && update.title) {
+            this.options.emitEvent({ type: 'title', title: update.title });
+        } else {
+            this.handleContent(update);
         }
     }
 
-    private handlePermissionRequest(request: acp.RequestPermissionRequest): Promise<acp.RequestPermissionResponse> {
-        const { sessionId, toolCall } = request;
-        const requestId = randomUUID();
-        return new Promise((resolve) => {
-            this.permissionResolvers.set(requestId, (outcome) => resolve({ outcome }));
-            this.confirmInput(sessionId);
-            this.options.emitEvent({
-                type: 'tool',
-                toolCallId: toolCall.toolCallId,
-                changes: describeToolChanges(toolCall),
-            });
-            const options = request.options.map(convertPermissionOption);
-            this.options.emitEvent({ type: 'question', requestId, action: describeRequestedAction(toolCall), options });
-        });
+    private handleContent(update: acp.SessionUpdate): void {
+        if (update._meta?.backgroundTurn && !this.turnStartedBy) {
+            this.turnStartedBy = 'agent';
+            this.options.emitEvent({ type: 'turnStarted', startedBy: 'agent' });
+        }
+        for (const event of describeContentUpdate(update)) {
+            const modeId = event.type === 'text' && MODE_UPDATE_PATTERN.exec(event.text)?.[1];
+            if (modeId) {
+                this.settings.adoptChanges({ modeId });
+            } else {
+                this.confirmInput();
+                this.options.emitEvent(event);
+            }
+        }
     }
 
     /** ACP does not acknowledge a prompt. Output shows that the agent has it, and has a conversation to resume. */
-    private confirmInput(sessionId: string): void {
-        if (!this.isPromptConfirmed) {
-            this.isPromptConfirmed = true;
-            this.options.emitEvent({ type: 'conversationStarted', conversationId: sessionId });
+    private confirmInput(): void {
+        if (this.promptState === 'sent' && this.sessionId) {
+            this.promptState = 'confirmed';
+            this.options.emitEvent({
+                type: 'conversationIdentified',
+                conversationId: this.sessionId,
+                isResumable: true,
+            });
             this.options.emitEvent({ type: 'inputConfirmed' });
         }
     }

@@ -1,9 +1,10 @@
 /** Translates the tool calls and permission options of the Agent Client Protocol. */
-import type { PermissionOption, ToolCallContent, ToolCallUpdate, ToolKind } from '@agentclientprotocol/sdk';
-import type { QuestionOption, ToolInvocation } from '@sidedesk/protocol';
+import type { PermissionOption, ToolCallUpdate, ToolKind } from '@agentclientprotocol/sdk';
+import type { FileEdit, QuestionOption, ToolInvocation } from '@sidedesk/protocol';
 import { z } from 'zod';
 import type { RequestedAction } from '../agentDriver';
-import { formatEdit } from '../formatEdit';
+import { describeShellCommand } from '../describeShellCommand';
+import { compareFileTexts, formatFileEdits } from '../fileEdits';
 import { formatToolInput } from '../formatToolInput';
 
 const TOOL_KINDS: Record<ToolKind, ToolInvocation['toolKind']> = {
@@ -26,59 +27,73 @@ const OPTION_KINDS: Record<PermissionOption['kind'], QuestionOption['kind']> = {
     reject_always: 'deny',
 };
 
-const commandInputSchema = z.object({ command: z.string() });
+const optionalTextSchema = z.string().optional().catch(undefined);
+const rawInputSchema = z
+    .object({
+        command: optionalTextSchema,
+        plan: optionalTextSchema,
+        cwd: optionalTextSchema,
+        directory: optionalTextSchema,
+    })
+    .catch({});
 
 /** Gemini has the command only in the title. */
 function getCommandOrTitle(toolCall: ToolCallUpdate): string {
-    return commandInputSchema.safeParse(toolCall.rawInput).data?.command ?? toolCall.title ?? '';
+    return rawInputSchema.parse(toolCall.rawInput).command ?? toolCall.title ?? '';
 }
 
-function formatContent(content: ToolCallContent[]): string {
-    return content
-        .flatMap((item) => {
-            if (item.type === 'diff') {
-                return formatEdit(item.oldText ?? '', item.newText);
-            }
-            return item.type === 'content' && item.content.type === 'text' ? item.content.text : [];
-        })
+function getContentText({ content }: ToolCallUpdate): string {
+    return (content ?? [])
+        .flatMap((item) => (item.type === 'content' && item.content.type === 'text' ? item.content.text : []))
         .join('\n');
+}
+
+function listEdits({ content }: ToolCallUpdate): FileEdit[] {
+    return (content ?? [])
+        .filter((item) => item.type === 'diff')
+        .map(({ path, oldText, newText }) => compareFileTexts(path, oldText ?? '', newText));
 }
 
 /** The fields that `toolCall` sets. An update omits those that did not change. */
 export function describeToolChanges(toolCall: ToolCallUpdate): Partial<ToolInvocation> {
-    const { kind, status, content } = toolCall;
+    const { kind, status, locations } = toolCall;
     const text = getCommandOrTitle(toolCall);
+    const output = getContentText(toolCall);
+    const edits = listEdits(toolCall);
+    const filePath = edits[0]?.path ?? (kind === 'read' || kind === 'edit' ? locations?.[0]?.path : undefined);
     return {
         ...(kind && { toolKind: TOOL_KINDS[kind] }),
         ...(text && { text }),
-        ...(content?.length && { output: formatContent(content) }),
+        ...(output && { output }),
+        ...(filePath && { filePath }),
+        ...(edits.length > 0 && { edits }),
         ...((status === 'completed' || status === 'failed') && { status }),
     };
 }
 
 export function describeRequestedAction(toolCall: ToolCallUpdate): RequestedAction {
-    const content = toolCall.content ?? [];
-    const diffs = content.filter((item) => item.type === 'diff');
-    const paths = [...new Set([...diffs, ...(toolCall.locations ?? [])].map(({ path }) => path))];
+    const { plan, cwd, directory } = rawInputSchema.parse(toolCall.rawInput);
+    const edits = listEdits(toolCall);
+    const paths = [...new Set([...edits, ...(toolCall.locations ?? [])].map(({ path }) => path))];
     const description =
-        diffs.length > 0
-            ? formatContent(diffs)
-            : `${formatToolInput(toolCall.title ?? '', toolCall.rawInput)}\n${formatContent(content)}`.trim();
+        edits.length > 0
+            ? formatFileEdits(edits)
+            : `${formatToolInput(toolCall.title ?? '', toolCall.rawInput)}\n${getContentText(toolCall)}`.trim();
     switch (toolCall.kind) {
-        case 'execute': {
-            const shell = process.platform === 'win32' ? 'other' : 'bash';
-            return { type: 'command', command: getCommandOrTitle(toolCall), shell };
-        }
+        case 'execute':
+            return describeShellCommand(getCommandOrTitle(toolCall), cwd ?? directory);
         case 'read':
         case 'search':
             return { type: 'read', paths, description };
         case 'edit':
         case 'move':
-            return { type: 'write', paths, description };
+            return { type: 'write', paths, description, edits };
         case 'delete':
-            return { type: 'delete', paths, description };
+            return { type: 'delete', paths, description, edits };
         case 'fetch':
             return { type: 'fetch', description };
+        case 'switch_mode':
+            return { type: 'plan', description: plan ?? (getContentText(toolCall) || description) };
         default:
             return { type: 'tool', description };
     }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Answer } from '@sidedesk/protocol';
-import type { AgentDriver, DriverOptions } from '../agentDriver';
+import type { Answer, SessionSettings } from '@sidedesk/protocol';
+import type { AgentDriver, DriverOptions, EncodedImage, Prompt } from '../agentDriver';
 import { classifyFailure } from '../classifyFailure';
+import { describeUnknownPrompt } from '../questionOptions';
 import { readJsonLines } from '../readJsonLines';
 import {
     type ClaudeContentBlock,
@@ -9,12 +10,15 @@ import {
     type ClaudeOutputOfType,
     claudeOutputSchema,
     type ClaudePermissionRequest,
+    createUserMessage,
+    permissionRequestSchema,
 } from './claudeMessages';
-import { createPermissionDecision, listPermissionOptions } from './claudePermissions';
-import { describeRequestedAction, describeToolUse } from './claudeTools';
+import { createPermissionDecision, describeQuestion } from './claudePermissions';
+import { describeToolBlock } from './claudeTools';
 
 /** Drives Claude Code over its stream-json protocol. */
 export class ClaudeDriver implements AgentDriver {
+    /** A request of an unknown kind has no entry. */
     private readonly permissionRequests = new Map<string, ClaudePermissionRequest>();
     private isTurnRunning = false;
     private streamedMessageId?: string;
@@ -25,23 +29,31 @@ export class ClaudeDriver implements AgentDriver {
         this.sendControlRequest({ subtype: 'initialize' });
     }
 
-    sendPrompt(text: string): void {
+    sendPrompt(prompt: Prompt): void {
         this.isTurnRunning = true;
-        this.writeLine({ type: 'user', message: { role: 'user', content: text }, parent_tool_use_id: null });
+        this.writeLine(createUserMessage(prompt));
     }
 
-    answerQuestion(requestId: string, answer: Answer): void {
+    answerQuestion(requestId: string, answer: Answer, images: EncodedImage[]): void {
         const request = this.permissionRequests.get(requestId);
-        if (!request) {
-            return;
-        }
         this.permissionRequests.delete(requestId);
         if (answer.type === 'text') {
             // Sent before the denial, the text reaches the model in this turn and as the user's own message.
-            this.sendPrompt(answer.text);
+            this.sendPrompt({ text: answer.text, images });
         }
-        const response = createPermissionDecision(request, answer);
-        this.writeLine({ type: 'control_response', response: { subtype: 'success', request_id: requestId, response } });
+        const result = request
+            ? { subtype: 'success', response: createPermissionDecision(request, answer) }
+            : { subtype: 'error', error: 'The user declined this request.' };
+        this.writeLine({ type: 'control_response', response: { ...result, request_id: requestId } });
+    }
+
+    changeSettings({ modeId, modelId }: SessionSettings): void {
+        if (modeId) {
+            this.sendControlRequest({ subtype: 'set_permission_mode', mode: modeId });
+        }
+        if (modelId) {
+            this.sendControlRequest({ subtype: 'set_model', model: modelId });
+        }
     }
 
     interruptTurn(): void {
@@ -51,10 +63,7 @@ export class ClaudeDriver implements AgentDriver {
     private handleOutput(output: ClaudeOutput): void {
         switch (output.type) {
             case 'system':
-                if (output.subtype === 'init' && !this.isTurnRunning) {
-                    this.isTurnRunning = true;
-                    this.options.emitEvent({ type: 'autonomousTurnStarted' });
-                }
+                this.handleSystemMessage(output);
                 break;
             case 'stream_event':
                 this.handleStreamEvent(output);
@@ -81,7 +90,23 @@ export class ClaudeDriver implements AgentDriver {
                 this.options.emitEvent({ type: 'questionWithdrawn', requestId: output.request_id });
                 break;
             case 'control_response':
+                if (output.response.response) {
+                    this.options.emitEvent({ type: 'options', options: output.response.response });
+                }
                 break;
+        }
+    }
+
+    private handleSystemMessage({ subtype, session_id, permissionMode }: ClaudeOutputOfType<'system'>): void {
+        if (permissionMode) {
+            this.options.emitEvent({ type: 'settings', settings: { modeId: permissionMode } });
+        }
+        if (subtype === 'init' && session_id) {
+            this.options.emitEvent({ type: 'conversationIdentified', conversationId: session_id, isResumable: false });
+            if (!this.isTurnRunning) {
+                this.isTurnRunning = true;
+                this.options.emitEvent({ type: 'turnStarted', startedBy: 'agent' });
+            }
         }
     }
 
@@ -91,8 +116,7 @@ export class ClaudeDriver implements AgentDriver {
         }
         if (event.type === 'message_start') {
             this.streamedMessageId = event.message?.id;
-            // The id is known earlier, but `--resume` fails until the conversation has been saved.
-            this.options.emitEvent({ type: 'conversationStarted', conversationId: session_id });
+            this.options.emitEvent({ type: 'conversationIdentified', conversationId: session_id, isResumable: true });
             this.options.emitEvent({ type: 'inputConfirmed' });
         } else if (event.delta?.text) {
             this.options.emitEvent({ type: 'text', text: event.delta.text });
@@ -111,17 +135,15 @@ export class ClaudeDriver implements AgentDriver {
     }
 
     private handleToolBlock(block: ClaudeContentBlock): void {
-        if (block.type === 'tool_use') {
-            this.options.emitEvent({
-                type: 'tool',
-                toolCallId: block.id,
-                changes: describeToolUse(block.name, block.input),
-            });
-        } else if (block.type === 'tool_result') {
-            const { content } = block;
-            const output = typeof content === 'string' ? content : content.map(({ text }) => text ?? '').join('\n');
-            const status = block.is_error ? 'failed' : 'completed';
-            this.options.emitEvent({ type: 'tool', toolCallId: block.tool_use_id, changes: { output, status } });
+        const toolUpdate = describeToolBlock(block);
+        if (toolUpdate) {
+            this.options.emitEvent({ type: 'tool', ...toolUpdate });
+        }
+        for (const part of block.type === 'tool_result' ? block.content : []) {
+            if (part.type === 'image') {
+                const { media_type: mimeType, data: base64 } = part.source;
+                this.options.emitEvent({ type: 'image', image: { mimeType, base64 } });
+            }
         }
     }
 
@@ -132,21 +154,20 @@ export class ClaudeDriver implements AgentDriver {
             this.options.emitEvent({ type: 'turnEnded' });
             return;
         }
-        const failure = classifyFailure(result.result ?? result.errors?.join('\n') ?? '', 'other');
-        const resetsAt = failure.cause === 'quota' ? this.quotaResetsAt : undefined;
-        this.options.emitEvent({ type: 'turnFailed', failure: { ...failure, resetsAt } });
+        const failure = classifyFailure(result.result ?? result.errors?.join('\n') ?? '', 'other', this.quotaResetsAt);
+        this.options.emitEvent({ type: 'turnFailed', failure });
     }
 
     private handleControlRequest({ request, request_id: requestId }: ClaudeOutputOfType<'control_request'>): void {
-        if (request.subtype !== 'can_use_tool') {
-            // Claude Code would wait indefinitely for a reply.
-            const response = { subtype: 'error', request_id: requestId, error: 'Unsupported control request' };
-            this.writeLine({ type: 'control_response', response });
-            return;
+        const permissionRequest = request.subtype === 'can_use_tool' && permissionRequestSchema.safeParse(request).data;
+        if (permissionRequest) {
+            this.permissionRequests.set(requestId, permissionRequest);
         }
-        this.permissionRequests.set(requestId, request);
-        const action = describeRequestedAction(request.tool_name, request.input);
-        this.options.emitEvent({ type: 'question', requestId, action, options: listPermissionOptions(request) });
+        const { subtype, ...params } = request;
+        const question = permissionRequest
+            ? describeQuestion(permissionRequest)
+            : describeUnknownPrompt(subtype, params);
+        this.options.emitEvent({ type: 'question', requestId, ...question });
     }
 
     private sendControlRequest(request: object): void {

@@ -1,5 +1,6 @@
-/** The parts of Claude Code's stream-json output that the driver reads. */
+/** The parts of Claude Code's stream-json protocol that the driver uses. */
 import { z } from 'zod';
+import type { Prompt } from '../agentDriver';
 
 const toolInputSchema = z.record(z.string(), z.unknown());
 export type ClaudeToolInput = z.infer<typeof toolInputSchema>;
@@ -7,31 +8,56 @@ export type ClaudeToolInput = z.infer<typeof toolInputSchema>;
 const textBlockSchema = z.object({ type: z.literal('text'), text: z.string() });
 const otherBlockSchema = z.object({ type: z.string().transform(() => 'other' as const) });
 
-const contentBlockSchema = z.union([
+const imageBlockSchema = z.object({
+    type: z.literal('image'),
+    source: z.object({ media_type: z.string(), data: z.string() }),
+});
+
+/** A string is short for one text block. */
+export function defineContentSchema<Block extends z.ZodType>(blockSchema: Block): z.ZodType<z.infer<Block>[]> {
+    return z.preprocess(
+        (content) => (typeof content === 'string' ? [{ type: 'text', text: content }] : content),
+        z.array(blockSchema),
+    );
+}
+
+export const contentBlockSchema = z.union([
     textBlockSchema,
     z.object({ type: z.literal('tool_use'), id: z.string(), name: z.string(), input: toolInputSchema }),
     z.object({
         type: z.literal('tool_result'),
         tool_use_id: z.string(),
-        content: z.union([z.string(), z.array(z.object({ text: z.string().optional() }))]).default(''),
+        content: defineContentSchema(z.union([textBlockSchema, imageBlockSchema, otherBlockSchema])).default([]),
         is_error: z.boolean().optional(),
     }),
     otherBlockSchema,
 ]);
 export type ClaudeContentBlock = z.infer<typeof contentBlockSchema>;
 
-const permissionRequestSchema = z.object({
-    subtype: z.literal('can_use_tool'),
+export const permissionRequestSchema = z.object({
     tool_name: z.string(),
     input: toolInputSchema,
-    permission_suggestions: z.array(z.looseObject({ type: z.string() })).nullish(),
+    permission_suggestions: z.array(z.looseObject({ type: z.string(), mode: z.string().optional() })).nullish(),
 });
 export type ClaudePermissionRequest = z.infer<typeof permissionRequestSchema>;
 
-const otherRequestSchema = z.object({ subtype: z.string().transform(() => 'other' as const) });
+const initializationSchema = z
+    .object({
+        commands: z.array(z.object({ name: z.string(), description: z.string().optional() })),
+        models: z.array(z.object({ value: z.string(), displayName: z.string(), description: z.string().optional() })),
+    })
+    .transform(({ commands, models }) => ({
+        commands: commands.map(({ name, description }) => ({ id: name, name: `/${name}`, description })),
+        models: models.map(({ value, displayName, description }) => ({ id: value, name: displayName, description })),
+    }));
 
 export const claudeOutputSchema = z.discriminatedUnion('type', [
-    z.object({ type: z.literal('system'), subtype: z.string(), session_id: z.string().optional() }),
+    z.object({
+        type: z.literal('system'),
+        subtype: z.string(),
+        session_id: z.string().optional(),
+        permissionMode: z.string().optional(),
+    }),
     z.object({
         type: z.literal('stream_event'),
         session_id: z.string(),
@@ -63,10 +89,24 @@ export const claudeOutputSchema = z.discriminatedUnion('type', [
     z.object({
         type: z.literal('control_request'),
         request_id: z.string(),
-        request: z.union([permissionRequestSchema, otherRequestSchema]),
+        request: z.looseObject({ subtype: z.string() }),
     }),
     z.object({ type: z.literal('control_cancel_request'), request_id: z.string() }),
-    z.object({ type: z.literal('control_response') }),
+    z.object({
+        type: z.literal('control_response'),
+        response: z.object({ response: initializationSchema.optional().catch(undefined) }),
+    }),
 ]);
 export type ClaudeOutput = z.infer<typeof claudeOutputSchema>;
 export type ClaudeOutputOfType<Type> = Extract<ClaudeOutput, { type: Type }>;
+
+export function createUserMessage({ text, images }: Prompt): object {
+    const content = [
+        ...images.map(({ mimeType, base64 }) => ({
+            type: 'image',
+            source: { type: 'base64', media_type: mimeType, data: base64 },
+        })),
+        ...(text === '' ? [] : [{ type: 'text', text }]),
+    ];
+    return { type: 'user', message: { role: 'user', content }, parent_tool_use_id: null };
+}

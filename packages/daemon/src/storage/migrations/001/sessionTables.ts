@@ -1,18 +1,43 @@
 export const SESSION_TABLES = `
     CREATE TABLE trusted_directories (path TEXT PRIMARY KEY) STRICT;
 
+    CREATE TABLE registered_agents (id TEXT PRIMARY KEY, registration_json TEXT NOT NULL) STRICT;
+
+    CREATE TABLE agent_options (
+        agent_id TEXT NOT NULL,
+        working_directory TEXT NOT NULL,
+        options_json TEXT NOT NULL,
+        UNIQUE (agent_id, working_directory)
+    ) STRICT;
+
     CREATE TABLE sessions (
         id TEXT PRIMARY KEY,
-        agent_id TEXT NOT NULL,
-        agent_name TEXT NOT NULL,
+        session_json TEXT NOT NULL,
         conversation_id TEXT,
-        topic TEXT NOT NULL,
-        working_directory TEXT NOT NULL,
-        branch TEXT,
-        state TEXT NOT NULL,
-        is_unattended INTEGER NOT NULL,
-        started_at INTEGER NOT NULL,
-        updated_at INTEGER NOT NULL
+        history_cursor INTEGER NOT NULL DEFAULT 0,
+        recorded_until INTEGER NOT NULL DEFAULT 0,
+        updated_at REAL GENERATED ALWAYS AS (session_json ->> 'updatedAt') VIRTUAL,
+        is_active INTEGER GENERATED ALWAYS AS (
+            session_json ->> 'state' IN ('running', 'waiting') OR session_json ->> 'externalControl' IS NOT NULL
+        ) VIRTUAL
+    ) STRICT;
+    CREATE INDEX sessions_by_update_time ON sessions (updated_at);
+    CREATE INDEX sessions_by_activity ON sessions (is_active);
+
+    -- Every conversation that a session has had, so that none is listed again as an external session.
+    CREATE TABLE conversations (
+        agent_id TEXT NOT NULL,
+        id TEXT NOT NULL,
+        session_id TEXT NOT NULL REFERENCES sessions ON DELETE CASCADE,
+        PRIMARY KEY (agent_id, id)
+    ) STRICT;
+
+    CREATE TABLE images (
+        id TEXT PRIMARY KEY,
+        mime_type TEXT NOT NULL,
+        byte_count INTEGER NOT NULL,
+        session_id TEXT REFERENCES sessions ON DELETE SET NULL,
+        created_at INTEGER NOT NULL
     ) STRICT;
 
     CREATE TABLE messages (

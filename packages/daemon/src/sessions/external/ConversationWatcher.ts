@@ -1,0 +1,119 @@
+import { isTurnInProgress } from '@sidedesk/protocol';
+import type { ChatAgentDefinition } from '../../agents/agentDriver';
+import type { ConversationSource, LiveConversation } from '../../agents/conversationSource';
+import { resolveRealPath } from '../../system/paths';
+import type { SessionController } from '../SessionController';
+import type { SessionControllers } from '../SessionControllers';
+import type { SessionServices } from '../sessionServices';
+import { saveStoredConversations } from './saveStoredConversations';
+
+/** Whether `conversation` may be the daemon's own process, or must wait for the end of that process's turn. */
+function isHeldByDaemon({ session, agent }: SessionController, conversation: LiveConversation): boolean {
+    return !session.externalControl && agent.hasOwnProcess() && (conversation.isHeadless || isTurnInProgress(session));
+}
+
+/** Mirrors one agent's conversations on the computer as sessions. Its methods must not run concurrently. */
+export class ConversationWatcher {
+    private liveConversations: LiveConversation[] = [];
+    /** By session id. */
+    private followedConversations = new Map<string, LiveConversation>();
+
+    constructor(
+        readonly source: ConversationSource,
+        private readonly agent: ChatAgentDefinition,
+        private readonly services: SessionServices,
+        private readonly controllers: SessionControllers,
+    ) {}
+
+    async scanStoredConversations(): Promise<void> {
+        const directories = this.services.sharedDirectories.listDirectories().map(({ path }) => path);
+        const conversations = directories.length > 0 ? await this.source.listStoredConversations(directories) : [];
+        saveStoredConversations(this.services, this.agent, conversations);
+    }
+
+    async pollLiveConversations(): Promise<void> {
+        const conversations = (await this.source.listLiveConversations()).filter(({ workingDirectory }) =>
+            this.services.sharedDirectories.isRealPathShared(resolveRealPath(workingDirectory)),
+        );
+        if (this.needsScan(conversations)) {
+            await this.scanStoredConversations();
+        }
+        this.liveConversations = conversations;
+
+        const previouslyFollowed = this.followedConversations;
+        this.followedConversations = new Map();
+        for (const conversation of conversations) {
+            const controller = this.findController(conversation);
+            if (controller && !isHeldByDaemon(controller, conversation)) {
+                const sessionId = controller.session.id;
+                this.followedConversations.set(sessionId, conversation);
+                this.followConversation(controller, conversation, previouslyFollowed.get(sessionId));
+            }
+        }
+        for (const sessionId of previouslyFollowed.keys()) {
+            const controller = this.controllers.findController(sessionId);
+            if (controller && !this.followedConversations.has(sessionId)) {
+                controller.finishSession();
+                await this.importHistory(controller);
+            }
+        }
+    }
+
+    /** Adds what was said on the computer. A session with a driver gets that from the driver. */
+    async importHistory({ session, agent, transcript }: SessionController): Promise<void> {
+        const { conversationId, historyCursor } = this.services.sessionStore.getConversationLink(session.id);
+        if (conversationId && !agent.driver && !isTurnInProgress(session)) {
+            transcript.importHistory(await this.source.readHistory(conversationId, historyCursor));
+            transcript.endTurn();
+        }
+    }
+
+    /** Brings a session up to date, so that a message to it does not start a second process for its conversation. */
+    async prepareForMessage(controller: SessionController): Promise<void> {
+        await this.pollLiveConversations();
+        await this.importHistory(controller);
+        const conversation = this.followedConversations.get(controller.session.id);
+        if (conversation) {
+            controller.agent.attachConversation(conversation);
+        }
+    }
+
+    private needsScan(conversations: LiveConversation[]): boolean {
+        const describeActivity = (list: LiveConversation[]): string =>
+            list.map((conversation) => `${conversation.conversationId}/${conversation.isTurnInProgress}`).join();
+        const isUnlisted = ({ conversationId, isHeadless, isTurnInProgress }: LiveConversation): boolean =>
+            isTurnInProgress &&
+            !isHeadless &&
+            !this.services.sessionStore.findSessionOfConversation(this.agent.id, conversationId);
+        return (
+            describeActivity(conversations) !== describeActivity(this.liveConversations) ||
+            conversations.some(isUnlisted)
+        );
+    }
+
+    private findController({ conversationId }: LiveConversation): SessionController | undefined {
+        const { sessionStore } = this.services;
+        const session = sessionStore.findSessionOfConversation(this.agent.id, conversationId);
+        const isCurrent = session && sessionStore.getConversationLink(session.id).conversationId === conversationId;
+        return isCurrent ? this.controllers.getController(session.id) : undefined;
+    }
+
+    private followConversation(
+        { session, agent }: SessionController,
+        conversation: LiveConversation,
+        previous?: LiveConversation,
+    ): void {
+        if (!previous) {
+            agent.release();
+            this.services.sessionStore.updateSession(session.id, {
+                state: 'idle',
+                failure: undefined,
+                externalControl: conversation.control,
+            });
+        }
+        // An attachment keeps a shared conversation loaded after the user has quit, so an idle one gets none.
+        if (conversation.control === 'exclusive' || (conversation.isTurnInProgress && !previous?.isTurnInProgress)) {
+            agent.attachConversation(conversation);
+        }
+    }
+}
