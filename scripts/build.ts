@@ -35,4 +35,5 @@ async function buildProgram(packageName: string, entryPoints: string[]): Promise
 }
 
 await buildProgram('daemon', ['src/main.ts', 'src/syntax/highlightWorker.ts']);
+await buildProgram('server', ['src/main.ts']);
 await buildWebViewPages();

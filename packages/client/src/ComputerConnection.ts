@@ -1,5 +1,4 @@
 import {
-    type BinarySocket,
     type DaemonEventBody,
     type DaemonEventName,
     daemonEvents,
@@ -7,6 +6,7 @@ import {
     type DeviceEventName,
     type Frame,
     generateRandomId,
+    getBackoffDelayMs,
     hasErrorCode,
     type HelloResult,
     isNameInTable,
@@ -14,33 +14,24 @@ import {
     type MethodParams,
     type MethodResult,
     methods,
-    type NetworkAddress,
     parseBody,
     ProtocolError,
-    type SecureChannel,
-    SESSION_PATH,
 } from '@sidedesk/protocol';
 import { EventEmitter } from 'eventemitter3';
-import { getBackoffDelayMs } from './backoff';
-import type { ClientEnvironment, PairingKeys } from './clientEnvironment';
-import { openSessionChannel, type SessionChannel } from './openSessionChannel';
+import { ConnectionAttempt } from './ConnectionAttempt';
+import type { ComputerConnectionOptions, ConnectionMode } from './connectionOptions';
 import { PendingRequests } from './PendingRequests';
-import { createSockets, raceSockets } from './raceSockets';
 
 /** The daemon's authenticated refusals. Retrying cannot help until the user acts. */
 const REFUSAL_CODES = ['unpaired', 'app_outdated', 'daemon_outdated'] as const;
 
-/** `connecting` lasts until the first attempt ends. Later attempts run in the status that the last one left. */
+/**
+ * `connecting` lasts until the first attempt ends, and for one round trip of a handover from the relay to a direct
+ * channel. Retries run in the status that the last attempt left.
+ */
 export type ConnectionStatus = 'stopped' | 'connecting' | 'connected' | 'unreachable' | (typeof REFUSAL_CODES)[number];
 
 export type Unsubscribe = () => void;
-
-export interface ComputerConnectionOptions {
-    environment: ClientEnvironment;
-    keys: PairingKeys;
-    /** Read before each attempt. The addresses are tried in parallel. */
-    getAddresses: () => NetworkAddress[];
-}
 
 /** The connection to one paired computer. It reconnects until `stop` is called. */
 export class ComputerConnection {
@@ -48,9 +39,7 @@ export class ComputerConnection {
     private readonly lifecycleEmitter = new EventEmitter<{ status: [ConnectionStatus]; hello: [HelloResult] }>();
     private readonly daemonEventEmitter = new EventEmitter();
     private readonly pendingRequests = new PendingRequests();
-    /** The sockets of the current attempt. An attempt that holds another array has been superseded. */
-    private sockets: BinarySocket[] = [];
-    private channel?: SecureChannel;
+    private attempt?: ConnectionAttempt;
     private failureCount = 0;
     private retryTimer?: ReturnType<typeof setTimeout>;
 
@@ -60,24 +49,31 @@ export class ComputerConnection {
         return this.status;
     }
 
+    /** Undefined while there is no channel. */
+    getMode(): ConnectionMode | undefined {
+        return this.attempt?.active?.mode;
+    }
+
     /** Starts an attempt at once and resets the backoff, unless the current socket is evidently alive. */
     connect(): void {
-        if (!this.channel || this.channel.isHeartbeatOverdue()) {
+        if (!this.attempt?.active || this.attempt.active.channel.isHeartbeatOverdue()) {
             this.reconnect();
+        } else {
+            void this.attempt.probeDirectRoute();
         }
     }
 
     /** Like `connect`, but always replaces the socket, which a network change leaves half-open. */
     reconnect(): void {
         this.failureCount = 0;
-        void this.runAttempt();
+        this.startAttempt();
         if (this.status === 'stopped' || this.status === 'connected') {
             this.setStatus('connecting');
         }
     }
 
     stop(): void {
-        this.closeSockets();
+        this.closeAttempt();
         this.pendingRequests.rejectAll();
         this.setStatus('stopped');
     }
@@ -87,19 +83,20 @@ export class ComputerConnection {
         if (this.status === 'connecting') {
             await new Promise((resolve) => this.lifecycleEmitter.once('status', resolve));
         }
-        if (!this.channel) {
+        const channel = this.attempt?.active?.channel;
+        if (!channel) {
             throw new ProtocolError('unreachable', `Cannot send "${name}" while the status is "${this.status}"`);
         }
         const id = generateRandomId(this.options.environment.crypto);
         const frame = { type: 'request', id, name, body: params } as const;
-        this.channel.sendFrame(frame);
+        channel.sendFrame(frame);
         const body = await this.pendingRequests.waitForReply(frame);
         return parseBody(methods[name].result, body, name) as MethodResult<Name>;
     }
 
-    /** Drops the event unless the status is `connected`. */
+    /** Drops the event while there is no channel. */
     sendEvent<Name extends DeviceEventName>(name: Name, body: DeviceEventBody<Name>): void {
-        this.channel?.sendFrame({ type: 'event', name, body });
+        this.attempt?.active?.channel.sendFrame({ type: 'event', name, body });
     }
 
     onEvent<Name extends DaemonEventName>(name: Name, listener: (body: DaemonEventBody<Name>) => void): Unsubscribe {
@@ -107,7 +104,7 @@ export class ComputerConnection {
         return () => this.daemonEventEmitter.off(name, listener);
     }
 
-    /** Called on every connection, before the status becomes `connected` and before any event. */
+    /** Called on every connection and handover, before the status becomes `connected` and before any event. */
     onHello(listener: (hello: HelloResult) => void): Unsubscribe {
         this.lifecycleEmitter.on('hello', listener);
         return () => this.lifecycleEmitter.off('hello', listener);
@@ -118,38 +115,24 @@ export class ComputerConnection {
         return () => this.lifecycleEmitter.off('status', listener);
     }
 
-    private async runAttempt(): Promise<void> {
-        const { environment, keys, getAddresses } = this.options;
-        this.closeSockets();
-        const sockets = createSockets(environment, getAddresses(), SESSION_PATH);
-        this.sockets = sockets;
-        try {
-            const session = await raceSockets(sockets, (socket) =>
-                openSessionChannel(socket, environment.crypto, keys),
-            );
-            if (this.sockets === sockets) {
-                await this.runSession(session);
-            }
-        } catch (error) {
-            if (this.sockets === sockets) {
-                this.handleFailure(error);
-            }
-        }
+    private startAttempt(): void {
+        this.closeAttempt();
+        this.attempt = new ConnectionAttempt(this.options, {
+            onHello: (hello) => this.handleHello(hello),
+            onFrame: (frame) => this.handleFrame(frame),
+            onFailure: (error) => this.handleFailure(error),
+            hasPendingRequests: () => this.pendingRequests.hasRequests(),
+            onHandoverStart: () => this.setStatus('connecting'),
+            onHandoverFailure: () => this.setStatus('connected'),
+        });
+        void this.attempt.start();
     }
 
-    private async runSession({ channel, hello }: SessionChannel): Promise<void> {
-        this.channel = channel;
+    private handleHello(hello: HelloResult): void {
         this.failureCount = 0;
-        this.pendingRequests.takeFramesToResend().forEach((frame) => channel.sendFrame(frame));
+        this.pendingRequests.takeFramesToResend().forEach((frame) => this.attempt?.active?.channel.sendFrame(frame));
         this.lifecycleEmitter.emit('hello', hello);
         this.setStatus('connected');
-        for (;;) {
-            const frame = await channel.receiveFrame();
-            if (this.channel !== channel) {
-                return;
-            }
-            this.handleFrame(frame);
-        }
     }
 
     private handleFrame(frame: Frame): void {
@@ -167,26 +150,27 @@ export class ComputerConnection {
     }
 
     private handleFailure(error: unknown): void {
-        this.closeSockets();
+        this.closeAttempt();
         const refusalCode = REFUSAL_CODES.find((code) => hasErrorCode(error, code));
         if (refusalCode) {
             this.pendingRequests.rejectAll();
             this.setStatus(refusalCode);
             return;
         }
-        this.retryTimer = setTimeout(() => void this.runAttempt(), getBackoffDelayMs(this.failureCount));
+        this.retryTimer = setTimeout(() => this.startAttempt(), getBackoffDelayMs(this.failureCount));
         this.failureCount += 1;
         this.setStatus('unreachable');
+        if (hasErrorCode(error, 'signed_out') || hasErrorCode(error, 'subscription_required')) {
+            this.options.onAccountRefusal?.();
+        }
     }
 
-    private closeSockets(): void {
+    private closeAttempt(): void {
         clearTimeout(this.retryTimer);
-        this.sockets.forEach((socket) => socket.close());
-        this.sockets = [];
-        if (this.channel) {
-            this.channel = undefined;
+        if (this.attempt?.active) {
             this.pendingRequests.handleDisconnection();
         }
+        this.attempt?.close();
     }
 
     private setStatus(status: ConnectionStatus): void {

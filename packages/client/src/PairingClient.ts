@@ -26,6 +26,7 @@ export interface CompletedPairing extends PairingEventBody<'pair.complete'> {
 /** A pairing whose code was correct, and whose words the user has yet to compare. */
 export interface UnconfirmedPairing {
     words: string[];
+    fingerprint: string;
     /** Resolves with the cause when the connection ends, as it does when the computer cancels. */
     closed: Promise<ProtocolError>;
     confirmWords: () => Promise<CompletedPairing>;
@@ -62,8 +63,10 @@ export class PairingClient {
             initiatePairingHandshake({ socket, crypto, code, staticKeys, onAttempt: () => (this.attemptCount += 1) }),
         );
         sendPairingEvent(channel, 'pair.identify', { deviceName: this.deviceName.slice(0, MAX_DEVICE_NAME_LENGTH) });
+        const fingerprint = await computeFingerprint(crypto, daemonPublicKey);
 
         return {
+            fingerprint,
             words: await computeVerificationWords(crypto, staticKeys.publicKey, daemonPublicKey),
             closed: socket.closed,
             cancelPairing: () => socket.close(new ProtocolError('pairing_cancelled', 'The user cancelled pairing')),
@@ -72,7 +75,7 @@ export class PairingClient {
                 const completion = await receivePairingEvent(channel, 'pair.complete').finally(() => socket.close());
                 return {
                     ...completion,
-                    fingerprint: await computeFingerprint(crypto, daemonPublicKey),
+                    fingerprint,
                     keys: {
                         devicePrivateKey: bytesToHex(staticKeys.privateKey),
                         devicePublicKey: bytesToHex(staticKeys.publicKey),

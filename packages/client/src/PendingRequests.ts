@@ -15,6 +15,10 @@ export class PendingRequests {
     private resendDeadline = Infinity;
     private resendTimer?: ReturnType<typeof setTimeout>;
 
+    hasRequests(): boolean {
+        return this.requests.size > 0;
+    }
+
     waitForReply(frame: PendingRequest['frame']): Promise<unknown> {
         return new Promise((resolve, reject) => this.requests.set(frame.id, { frame, resolve, reject }));
     }

@@ -17,10 +17,22 @@ export function createSockets(
     return [...urls].map((url) => new BinarySocket(environment.createWebSocket(url)));
 }
 
-/**
- * Runs `operation` on each socket as soon as it opens, resolves with the first success and closes the other sockets.
- * When all fail, an error that a peer reported takes precedence over `unreachable`.
- */
+/** When all `attempts` fail, an error that a peer reported takes precedence over `unreachable`. */
+export async function waitForFirstSuccess<Result>(attempts: Promise<Result>[]): Promise<Result> {
+    try {
+        return await Promise.any(attempts);
+    } catch (aggregateError) {
+        const errors = (aggregateError as AggregateError).errors.map((error) =>
+            toProtocolError(error, 'invalid_frame'),
+        );
+        throw (
+            errors.find((error) => error.code !== 'unreachable') ??
+            new ProtocolError('unreachable', `None of ${attempts.length} connection attempts succeeded`)
+        );
+    }
+}
+
+/** Runs `operation` on each socket as soon as it opens, resolves with the first success and closes the other sockets. */
 export async function raceSockets<Result>(
     sockets: BinarySocket[],
     operation: (socket: BinarySocket) => Result | Promise<Result>,
@@ -31,17 +43,7 @@ export async function raceSockets<Result>(
             return { socket, result: await operation(socket) };
         }),
     );
-    try {
-        const firstSuccess = await Promise.any(attempts);
-        sockets.filter((socket) => socket !== firstSuccess.socket).forEach((socket) => socket.close());
-        return firstSuccess.result;
-    } catch (aggregateError) {
-        const errors = (aggregateError as AggregateError).errors.map((error) =>
-            toProtocolError(error, 'invalid_frame'),
-        );
-        throw (
-            errors.find((error) => error.code !== 'unreachable') ??
-            new ProtocolError('unreachable', `None of ${sockets.length} addresses responded`)
-        );
-    }
+    const firstSuccess = await waitForFirstSuccess(attempts);
+    sockets.filter((socket) => socket !== firstSuccess.socket).forEach((socket) => socket.close());
+    return firstSuccess.result;
 }

@@ -7,6 +7,9 @@ import type { ChildProcesses } from './system/ChildProcesses';
 import type { LoginShell } from './system/LoginShell';
 import type { DeviceConnections } from './transport/DeviceConnections';
 
+/** Stops one part of the daemon. Cleanups run in reverse order of registration. */
+export type Cleanup = () => unknown;
+
 /** The services that every feature of the daemon may use. */
 export interface DaemonContext {
     stateDirectory: string;

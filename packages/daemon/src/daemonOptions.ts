@@ -11,6 +11,7 @@ export const DEFAULT_LIMITS = {
     ciRequestTimeoutMs: 20_000,
     gitCommitTimeoutMs: 10 * 60_000,
     gitPushTimeoutMs: 2 * 60_000,
+    relayPingIntervalMs: 15_000,
     shellProbeTimeoutMs: 30_000,
     pairingCodeLifetimeMs: PAIRING_CODE_LIFETIME_MS,
 };

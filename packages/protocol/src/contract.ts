@@ -1,11 +1,13 @@
 import type { z } from 'zod';
+import { accountEndpoints } from './features/account';
 import { agentMethods } from './features/agents';
 import { ciDeviceEvents, ciEvents, ciMethods } from './features/ci';
-import { connectionEvents, connectionMethods } from './features/connection';
+import { connectionDeviceEvents, connectionEvents, connectionMethods } from './features/connection';
 import { fileDeviceEvents, fileEvents, fileMethods } from './features/files';
 import { gitDeviceEvents, gitEvents, gitMethods } from './features/git';
 import { processDeviceEvents, processEvents, processMethods } from './features/processes';
 import { questionEvents, questionMethods } from './features/questions';
+import { relayMethods } from './features/relay';
 import { sessionDeviceEvents, sessionEvents, sessionMethods } from './features/sessions';
 import { sharingEvents, sharingMethods } from './features/sharing';
 import { terminalDeviceEvents, terminalEvents, terminalMethods } from './features/terminal';
@@ -15,6 +17,7 @@ export const methods = {
     ...agentMethods,
     ...connectionMethods,
     ...questionMethods,
+    ...relayMethods,
     ...ciMethods,
     ...fileMethods,
     ...gitMethods,
@@ -39,12 +42,18 @@ export const daemonEvents = {
 
 /** Events from a device to the daemon. They have no reply and are never resent. */
 export const deviceEvents = {
+    ...connectionDeviceEvents,
     ...ciDeviceEvents,
     ...fileDeviceEvents,
     ...gitDeviceEvents,
     ...processDeviceEvents,
     ...terminalDeviceEvents,
     ...sessionDeviceEvents,
+};
+
+/** The server's HTTP endpoints that clients call, in the shape of Fastify's route options. */
+export const serverEndpoints = {
+    ...accountEndpoints,
 };
 
 export type MethodName = keyof typeof methods;
@@ -56,6 +65,12 @@ export type DaemonEventBody<Name extends DaemonEventName> = z.infer<(typeof daem
 
 export type DeviceEventName = keyof typeof deviceEvents;
 export type DeviceEventBody<Name extends DeviceEventName> = z.infer<(typeof deviceEvents)[Name]>;
+
+export type ServerEndpointName = keyof typeof serverEndpoints;
+type EndpointSchema<Name extends ServerEndpointName> = (typeof serverEndpoints)[Name]['schema'];
+export type ServerEndpointBody<Name extends ServerEndpointName> =
+    EndpointSchema<Name> extends { body: infer Body } ? z.input<Body> : undefined;
+export type ServerEndpointResult<Name extends ServerEndpointName> = z.infer<EndpointSchema<Name>['response'][200]>;
 
 /** Whether `name`, as received from the peer, is an entry of one of the tables above. */
 export function isNameInTable<Table extends object>(table: Table, name: string): name is string & keyof Table {

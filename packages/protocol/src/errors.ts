@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accountErrorCodes } from './features/account';
 import { agentErrorCodes } from './features/agents';
 import { ciErrorCodes } from './features/ci';
 import { connectionErrorCodes } from './features/connection';
@@ -12,6 +13,7 @@ import { sharingErrorCodes } from './features/sharing';
 import { terminalErrorCodes } from './features/terminal';
 
 export const errorCodeSchema = z.enum([
+    ...accountErrorCodes,
     ...agentErrorCodes,
     ...connectionErrorCodes,
     ...pairingErrorCodes,

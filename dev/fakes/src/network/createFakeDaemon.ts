@@ -1,5 +1,6 @@
 import { createServer } from 'node:http';
 import type { CompletedPairing } from '@sidedesk/client';
+import { closeAsUnpaired } from '@sidedesk/daemon/transport/DeviceConnections';
 import { nodeCrypto } from '@sidedesk/daemon/transport/nodeCrypto';
 import {
     acceptPairingHandshake,
@@ -30,6 +31,7 @@ const DEFAULT_HELLO: HelloResult = {
     daemonVersion: '0.1.0',
     computerName: 'Studio',
     homeDirectory: '/home/ada',
+    hasRelayToken: false,
     sessions: [],
     pendingQuestions: [],
 };
@@ -106,6 +108,9 @@ export async function createFakeDaemon(script: DaemonScript = {}): Promise<FakeD
             const frame = await channel.receiveFrame();
             if ('name' in frame) {
                 receivedFrames.push(frame);
+            }
+            if (frame.type === 'event' && frame.name === 'unpair') {
+                await closeAsUnpaired(channel);
             }
             if (frame.type === 'request') {
                 void createReply(script, frame, daemon).then((reply) => channel.sendFrame(reply));

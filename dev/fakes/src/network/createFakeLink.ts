@@ -7,6 +7,8 @@ export interface FakeLink {
     address: NetworkAddress;
     /** Drops bytes without closing any socket, which leaves connections half-open. */
     discardTraffic: (directions?: LinkDirection[]) => void;
+    /** Closes every connection, and each new one until `restoreTraffic`. */
+    refuseConnections: () => void;
     restoreTraffic: () => void;
     closeConnections: () => void;
     stop: () => void;
@@ -17,6 +19,7 @@ export type LinkDirection = 'toServer' | 'toClient';
 export async function createFakeLink(serverPort: number): Promise<FakeLink> {
     const sockets = new Set<Socket>();
     let discardedDirections: LinkDirection[] = [];
+    let isRefusing = false;
 
     function forwardTraffic(source: Socket, destination: Socket, direction: LinkDirection): void {
         sockets.add(source.setNoDelay());
@@ -35,6 +38,10 @@ export async function createFakeLink(serverPort: number): Promise<FakeLink> {
     }
 
     const server = createServer((clientSocket) => {
+        if (isRefusing) {
+            clientSocket.destroy();
+            return;
+        }
         const serverSocket = connect(serverPort, LOOPBACK_HOST);
         forwardTraffic(clientSocket, serverSocket, 'toServer');
         forwardTraffic(serverSocket, clientSocket, 'toClient');
@@ -43,7 +50,14 @@ export async function createFakeLink(serverPort: number): Promise<FakeLink> {
     return {
         address: { host: LOOPBACK_HOST, port: await listenOnLoopback(server) },
         discardTraffic: (directions = ['toServer', 'toClient']) => (discardedDirections = directions),
-        restoreTraffic: () => (discardedDirections = []),
+        refuseConnections: () => {
+            isRefusing = true;
+            closeConnections();
+        },
+        restoreTraffic: () => {
+            isRefusing = false;
+            discardedDirections = [];
+        },
         closeConnections,
         stop: () => {
             server.close();

@@ -8,12 +8,11 @@ import type { SessionControlHandlers } from '../sessions/sessionFeature';
 import type { SharingControlHandlers } from '../sharing/sharingFeature';
 import type { StatusControlHandlers } from './statusControlHandlers';
 
-export type ControlHandlers = PairingControlHandlers &
-    CiControlHandlers &
+export type FeatureControlHandlers = CiControlHandlers &
     ProcessControlHandlers &
     SessionControlHandlers &
-    SharingControlHandlers &
-    StatusControlHandlers;
+    SharingControlHandlers;
+export type ControlHandlers = FeatureControlHandlers & PairingControlHandlers & StatusControlHandlers;
 export type ControlMethod = keyof ControlHandlers;
 
 export interface ControlRequestLine {

@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import type { NetworkAddress } from '@sidedesk/protocol';
 import type { DaemonContext } from '../daemonContext';
+import type { RelayLinks, RelayStatus } from '../relay/RelayLinks';
 import { DAEMON_VERSION } from '../version';
 
 export interface DaemonStatus {
@@ -11,6 +12,8 @@ export interface DaemonStatus {
     stateDirectory: string;
     /** What a user can type on a phone. */
     addresses: NetworkAddress[];
+    /** Empty while remote access is off for every device. */
+    relays: RelayStatus[];
 }
 
 export interface StatusControlHandlers {
@@ -34,6 +37,7 @@ function listLanHosts(): string[] {
 export function createStatusControlHandlers(
     { stateDirectory }: DaemonContext,
     { computerName, fingerprint, host, port }: ListenerDescription,
+    relayLinks: RelayLinks,
 ): StatusControlHandlers {
     return {
         'status.get': () => ({
@@ -43,6 +47,7 @@ export function createStatusControlHandlers(
             pid: process.pid,
             stateDirectory,
             addresses: (host ? [host] : listLanHosts()).map((listeningHost) => ({ host: listeningHost, port })),
+            relays: relayLinks.listStatuses(),
         }),
     };
 }

@@ -1,12 +1,15 @@
 import { randomBytes } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import type { DaemonContext } from '../daemonContext';
 import { closeAsUnpaired, type Device } from '../transport/DeviceConnections';
 
 const DEVICE_ID_BYTES = 4;
 const SELECT_DEVICES = 'SELECT id, name, paired_at AS pairedAt FROM devices';
 
-export class DeviceStore {
-    constructor(private readonly context: DaemonContext) {}
+export class DeviceStore extends EventEmitter<{ revoke: [] }> {
+    constructor(private readonly context: DaemonContext) {
+        super();
+    }
 
     addDevice(name: string, publicKey: Uint8Array): Device {
         const device = { id: randomBytes(DEVICE_ID_BYTES).toString('hex'), name, pairedAt: this.context.getTime() };
@@ -35,5 +38,6 @@ export class DeviceStore {
         for (const connection of this.context.connections.listDeviceConnections(deviceId)) {
             void closeAsUnpaired(connection.channel);
         }
+        this.emit('revoke');
     }
 }

@@ -1,17 +1,9 @@
 import { chmodSync } from 'node:fs';
 import { join } from 'node:path';
+import { applyMigrations } from '@sidedesk/protocol';
 import Sqlite, { type Database } from 'better-sqlite3';
 import { hasSystemErrorCode } from '../systemErrors';
 import { MIGRATIONS } from './migrations';
-
-function applyMigrations(database: Database): void {
-    const appliedCount = database.pragma('user_version', { simple: true }) as number;
-    if (appliedCount > MIGRATIONS.length) {
-        throw new Error(`${database.name} was written by a newer Sidedesk (format ${appliedCount}). Update Sidedesk.`);
-    }
-    MIGRATIONS.slice(appliedCount).forEach((migration) => database.exec(migration));
-    database.pragma(`user_version = ${MIGRATIONS.length}`);
-}
 
 /** The database's exclusive lock is also the daemon's single-instance lock: the OS releases it after a crash. */
 export function openDatabase(stateDirectory: string): Database {
@@ -21,7 +13,7 @@ export function openDatabase(stateDirectory: string): Database {
         chmodSync(databasePath, 0o600);
         database.pragma('locking_mode = EXCLUSIVE');
         database.pragma('journal_mode = WAL');
-        database.transaction(applyMigrations).exclusive(database);
+        database.transaction(applyMigrations).exclusive(database, MIGRATIONS);
         return database;
     } catch (error) {
         database.close();

@@ -47,7 +47,7 @@ export class FrameDispatcher {
             if (frame.type === 'request') {
                 connection.channel.sendFrame(await this.handleRequest(frame, connection));
             } else if (frame.type === 'event' && isNameInTable(deviceEvents, frame.name)) {
-                const body = parseBody(deviceEvents[frame.name], frame.body, frame.name);
+                const body = parseBody(deviceEvents[frame.name], frame.body, frame.name) as never;
                 this.eventHandlers[frame.name](body, connection);
             }
         } catch (error) {

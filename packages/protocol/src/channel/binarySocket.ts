@@ -5,10 +5,15 @@ import { pairingErrorCodes } from '../features/pairing';
 export const MAX_SOCKET_MESSAGE_BYTES = 65_535;
 
 /** A close code from the private range. The close reason is an `ErrorCode`. */
-const ERROR_CLOSE_CODE = 4000;
+export const ERROR_CLOSE_CODE = 4000;
 
 /** Close reasons are not authenticated, so only those that change no stored state are passed on. */
-const ACCEPTED_CLOSE_REASONS: readonly ErrorCode[] = [...pairingErrorCodes, 'rate_limited'];
+const ACCEPTED_CLOSE_REASONS: readonly ErrorCode[] = [
+    ...pairingErrorCodes,
+    'rate_limited',
+    'signed_out',
+    'subscription_required',
+];
 
 /** The part of the WebSocket API that React Native, browsers and `ws` have in common. */
 export interface StandardWebSocket {

@@ -27,6 +27,8 @@ const helloResultSchema = z.object({
     daemonVersion: z.string(),
     computerName: z.string(),
     homeDirectory: z.string(),
+    /** Whether remote access is on for the calling device. */
+    hasRelayToken: z.boolean(),
     sessions: z.array(agentSessionSchema),
     pendingQuestions: z.array(questionSchema),
 });
@@ -35,6 +37,11 @@ export type HelloResult = z.infer<typeof helloResultSchema>;
 export const connectionMethods = {
     /** The first frame of every connection. */
     hello: defineQuery(z.object({ protocolVersion: z.number() }), helloResultSchema),
+};
+
+export const connectionDeviceEvents = {
+    /** Revokes the sending device. The daemon confirms with `unpaired`. */
+    unpair: emptySchema,
 };
 
 export const connectionEvents = {

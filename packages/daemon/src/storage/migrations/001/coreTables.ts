@@ -12,6 +12,12 @@ export const CORE_TABLES = `
         paired_at INTEGER NOT NULL
     ) STRICT;
 
+    CREATE TABLE relay_tokens (
+        device_id TEXT PRIMARY KEY REFERENCES devices ON DELETE CASCADE,
+        server_url TEXT NOT NULL,
+        token_hash TEXT NOT NULL
+    ) STRICT;
+
     CREATE TABLE mutations (
         device_id TEXT NOT NULL REFERENCES devices ON DELETE CASCADE,
         request_id TEXT NOT NULL,

@@ -1,0 +1,7 @@
+/** Settles like `promise`, or resolves with undefined once `timeoutMs` has passed. */
+export function resolveWithin<Result>(timeoutMs: number, promise: Promise<Result>): Promise<Result | undefined> {
+    return new Promise((resolve, reject) => {
+        const timer = setTimeout(() => resolve(undefined), timeoutMs);
+        void promise.then(resolve, reject).finally(() => clearTimeout(timer));
+    });
+}
