@@ -23,4 +23,7 @@ document.addEventListener('visibilitychange', () => fakeServices.lifecycle.setFo
 // The end-to-end tests and the browser console control the fakes through this global.
 Object.assign(globalThis, { fakeServices });
 
-registerApp({ ...fakeServices, HtmlView: IframeHtmlView });
+// The end-to-end tests share one build, and each stores the address of its own server.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? localStorage.getItem('serverUrl') ?? undefined;
+
+registerApp({ ...fakeServices, serverUrl, HtmlView: IframeHtmlView });

@@ -49,6 +49,11 @@ export class PhonePage {
     /** Opens the app and pairs it. */
     async pairWithDaemon(daemon, addresses) {
         await this.openApp();
+        await this.completePairing(daemon, addresses);
+    }
+
+    /** From the list of computers nearby to the Agents tab. */
+    async completePairing(daemon, addresses) {
         await this.chooseDaemon(daemon, addresses);
         await this.getField('Pairing code').fill((await startPairing(daemon)).code);
         await this.tapButton('Words match');
@@ -66,6 +71,10 @@ export class PhonePage {
         await this.sendMessage(prompt);
         await this.tapButton('Trust and start');
         await expect(this.page.getByTestId('message-list')).toBeVisible();
+    }
+
+    async changeNetwork() {
+        await this.page.evaluate(() => globalThis.fakeServices.lifecycle.changeNetwork());
     }
 
     async setForeground(isForeground) {

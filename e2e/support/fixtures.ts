@@ -3,7 +3,9 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createFakeLink } from '@sidedesk/fakes/network/createFakeLink';
 import { runCleanups, stopAfterTest } from '@sidedesk/harness/cleanups';
 import { startTestDaemon } from '@sidedesk/harness/testDaemon';
+import { startTestServer } from '@sidedesk/harness/testServer';
 import { REPOSITORY_DIRECTORY } from '@sidedesk/stack/stackLayout';
+import { AccountPage } from './AccountPage';
 import { PhonePage } from './PhonePage';
 
 const ANIMATION_TIME_MS = 700;
@@ -29,6 +31,13 @@ export const test = baseTest.extend({
         await provide(new PhonePage(page));
         expect(pageErrors).toEqual([]);
     },
+    /** A real server with the mail catcher. Without this fixture the app has no server address. */
+    server: async ({ page }, provide) => {
+        const server = await startTestServer();
+        await page.addInitScript((url) => localStorage.setItem('serverUrl', url), server.url);
+        await provide(server);
+    },
+    account: async ({ phone, server }, provide) => provide(new AccountPage(phone, server)),
     /** Writes screenshots/<size>/<name>.png. */
     saveScreenshot: async ({ page }, provide, { project }) => {
         await provide(async (name) => {

@@ -1,5 +1,11 @@
 const BACKGROUND_COLOR = '#070A0B';
 
+// Metro inlines this variable as the server's address. A build without it has only the free plan.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+if (serverUrl && !serverUrl.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_SERVER_URL must be an https:// URL, received "${serverUrl}"`);
+}
+
 module.exports = {
     name: 'Sidedesk',
     slug: 'sidedesk',

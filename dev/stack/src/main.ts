@@ -12,6 +12,7 @@ import { type MetroServer, startMetro } from './metroServer';
 import { startSampleCiProviders } from './sampleCiProviders';
 import { addSampleDevServer } from './sampleDevServer';
 import { DEV_PORTS, DEV_STATE_DIRECTORY, REPOSITORY_DIRECTORY } from './stackLayout';
+import { startSidedeskServer } from './startSidedeskServer';
 
 const runningServices: { stop: () => unknown }[] = [];
 let shutdown: Promise<never> | undefined;
@@ -55,7 +56,9 @@ async function startStack(isOnLan: boolean): Promise<void> {
     const { control } = registerService(await startDevDaemon(isOnLan));
     await addSampleDevServer(control);
     registerService(await startSampleCiProviders(control));
-    const { computerName, fingerprint } = await control.sendRequest('status.get');
+    const { computerName, fingerprint, addresses: daemonAddresses } = await control.sendRequest('status.get');
+    // With --lan this is an address on the local network, where a phone can reach it.
+    const server = registerService(await startSidedeskServer(daemonAddresses[0]?.host ?? LOOPBACK_HOST));
     const addresses = [{ host: LOOPBACK_HOST, port: DEV_PORTS.daemon }];
 
     const deviceMetro = registerService(
@@ -63,7 +66,7 @@ async function startStack(isOnLan: boolean): Promise<void> {
             projectDirectory: join(REPOSITORY_DIRECTORY, 'dev/device'),
             port: DEV_PORTS.deviceMetro,
             expoArguments: ['--dev-client', isOnLan ? '--lan' : '--localhost'],
-            environment: {},
+            environment: { EXPO_PUBLIC_SERVER_URL: server.url },
             logPath: join(DEV_STATE_DIRECTORY, 'metro-device.log'),
         }),
     );
@@ -73,6 +76,7 @@ async function startStack(isOnLan: boolean): Promise<void> {
             port: DEV_PORTS.preview,
             expoArguments: ['--localhost'],
             environment: {
+                EXPO_PUBLIC_SERVER_URL: server.url,
                 EXPO_PUBLIC_DISCOVERED_COMPUTER: JSON.stringify({
                     name: computerName,
                     fingerprint,
@@ -88,6 +92,7 @@ async function startStack(isOnLan: boolean): Promise<void> {
     await Promise.all([buildPreviewBundle(preview), deviceMetro.fetchWhenReady('/status')]);
     console.log(`\nPreview in a browser           ${preview.url}`);
     console.log(`Metro for a development build  ${deviceMetro.url}`);
+    console.log(`Server                         ${server.url} (sign-in codes are printed here)`);
     console.log(`State and logs                 ${DEV_STATE_DIRECTORY}`);
     console.log('\nEnter prints a new pairing code. Ctrl-C stops everything.');
     offerPairingCodes(control);

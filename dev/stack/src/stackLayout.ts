@@ -9,9 +9,10 @@ export const SAMPLE_REPOSITORY_DIRECTORY: string = join(DEV_STATE_DIRECTORY, 'co
 /** Added to every port, so that two checkouts can run side by side. */
 const PORT_OFFSET = Number(process.env.SIDEDESK_DEV_PORT_OFFSET ?? 0);
 
-/** The daemon's port differs from the default, so that a real daemon can run at the same time. */
+/** The ports of daemon and server differ from their defaults, so that real ones can run at the same time. */
 export const DEV_PORTS = {
     daemon: 7421 + PORT_OFFSET,
+    server: 7431 + PORT_OFFSET,
     deviceMetro: 8081 + PORT_OFFSET,
     preview: 8082 + PORT_OFFSET,
 };

@@ -1,8 +1,9 @@
-import type { ClientEnvironment, Unsubscribe } from '@sidedesk/client';
+import type { ClientEnvironment, FetchFunction, Unsubscribe } from '@sidedesk/client';
 import type { NetworkAddress } from '@sidedesk/protocol';
 import type { ComponentType } from 'react';
 import type { HtmlViewProps } from './features/files/htmlView';
 import type { PhotoPicker } from './features/photos/photoPicker';
+import type { Billing } from './features/subscription/billing';
 
 export interface KeyValueStorage {
     getItem(key: string): Promise<string | null>;
@@ -44,6 +45,10 @@ export interface AppLifecycle {
 /** Everything that the app takes from the device. Each entry point supplies its own implementation. */
 export interface AppServices extends ClientEnvironment {
     deviceName: string;
+    /** Undefined in a build without a server, which has only the free plan. */
+    serverUrl?: string;
+    fetch: FetchFunction;
+    billing: Billing;
     secureStorage: KeyValueStorage;
     preferenceStorage: KeyValueStorage;
     openCacheStorage: (encryptionKey: string) => CacheStorage;

@@ -15,6 +15,7 @@ export async function startRuntime({ storage = {}, ...serviceOverrides } = {}) {
             connection.stop();
             cache.flushSnapshots();
         }
+        runtime.account.stop();
         runtime.queryClient.clear();
     });
     await runtime.computers.load();

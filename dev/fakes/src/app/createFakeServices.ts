@@ -1,5 +1,6 @@
 import type { ClientEnvironment } from '@sidedesk/client';
 import type { AppServices } from '@/services';
+import { createFakeBilling, type FakeBilling } from './createFakeBilling';
 import { createFakeDiscovery, type FakeDiscovery } from './createFakeDiscovery';
 import { createFakeLifecycle, type FakeLifecycle } from './createFakeLifecycle';
 import { createFakePhotoPicker, type FakePhotoPicker } from './createFakePhotoPicker';
@@ -11,6 +12,7 @@ export interface FakeServiceOptions extends ClientEnvironment {
 }
 
 export interface FakeServices extends AppServices {
+    billing: FakeBilling;
     discovery: FakeDiscovery;
     lifecycle: FakeLifecycle;
     photoPicker: FakePhotoPicker;
@@ -23,6 +25,8 @@ export function createFakeServices({ storage, crypto, createWebSocket }: FakeSer
         crypto,
         createWebSocket,
         deviceName: 'Preview phone',
+        fetch: (url, init) => fetch(url, init),
+        billing: createFakeBilling(createFakeKeyValueStorage(storage, 'billing/')),
         secureStorage: createFakeKeyValueStorage(storage, 'secure/'),
         preferenceStorage: createFakeKeyValueStorage(storage, 'preferences/'),
         openCacheStorage: () => createFakeCacheStorage(storage, 'cache/'),

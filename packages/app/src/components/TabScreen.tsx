@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { ComputerSwitcher } from '@/features/computers/ComputerSwitcher';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ConnectionSummary } from './ConnectionSummary';
 import { Logo } from './Logo';
@@ -14,17 +15,19 @@ interface TabScreenProps {
 
 /** The frame of a tab's screen. */
 export function TabScreen({ title, headerAction, children }: TabScreenProps): ReactNode {
+    const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
     return (
         <View style={styles.screen}>
             <ScreenHeader
                 title={title}
-                subtitle={<ConnectionSummary />}
+                subtitle={<ConnectionSummary onPress={() => setIsSwitcherOpen(true)} />}
                 leading={<Logo size={26} />}
                 trailing={headerAction}
                 isCentered
             />
             <ConnectionBanner />
             {children}
+            <ComputerSwitcher isOpen={isSwitcherOpen} onClose={() => setIsSwitcherOpen(false)} />
         </View>
     );
 }

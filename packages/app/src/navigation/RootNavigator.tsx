@@ -4,11 +4,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { ciScreens } from '@/features/ci/screens';
+import { computerScreens } from '@/features/computers/screens';
 import { fileScreens } from '@/features/files/screens';
 import { gitScreens } from '@/features/git/screens';
 import { pairingScreens } from '@/features/pairing/screens';
 import { processScreens } from '@/features/processes/screens';
 import { sessionScreens } from '@/features/sessions/screens';
+import { subscriptionScreens } from '@/features/subscription/screens';
 import { ComputerContext, useRuntime } from '@/runtime/runtimeHooks';
 import { appTheme } from '@/theme/appTheme';
 import type { StackRoutes } from './routes';
@@ -20,6 +22,8 @@ const Stack = createNativeStackNavigator();
 const SCREENS: ScreenTable<StackRoutes> = {
     Tabs: TabNavigator,
     ...pairingScreens,
+    ...computerScreens,
+    ...subscriptionScreens,
     ...ciScreens,
     ...fileScreens,
     ...gitScreens,
@@ -33,7 +37,7 @@ const NAVIGATION_THEME: Theme = {
 };
 
 export function RootNavigator(): ReactNode {
-    const computer = useStore(useRuntime().computers.store, (state) => state.computers[0]);
+    const computer = useStore(useRuntime().computers.store, (state) => state.selectedComputer);
     return (
         // The key discards every screen of the previous computer when the selection changes.
         <ComputerContext key={computer?.fingerprint} value={computer}>

@@ -1,11 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { TerminalPurpose } from '@sidedesk/protocol';
 import type { CiRoutes } from '@/features/ci/routes';
+import type { ComputerRoutes } from '@/features/computers/routes';
 import type { FileRoutes } from '@/features/files/routes';
 import type { GitRoutes } from '@/features/git/routes';
 import type { PairingRoutes } from '@/features/pairing/routes';
 import type { ProcessRoutes } from '@/features/processes/routes';
 import type { SessionRoutes } from '@/features/sessions/routes';
+import type { SubscriptionRoutes } from '@/features/subscription/routes';
 
 export type TabRoutes = {
     Agents: undefined;
@@ -16,6 +18,8 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & PairingRoutes &
+    ComputerRoutes &
+    SubscriptionRoutes &
     CiRoutes &
     FileRoutes &
     GitRoutes &

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { serverUrlSchema } from '@sidedesk/protocol';
 import * as Clipboard from 'expo-clipboard';
 import * as Device from 'expo-device';
 import { Linking } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
+import { unavailableBilling } from '@/features/subscription/billing';
 import type { AppServices } from '@/services';
 import { expoCrypto } from './expoCrypto';
 import { NativeHtmlView } from './NativeHtmlView';
@@ -22,6 +24,9 @@ export function createNativeServices(): AppServices {
         crypto: expoCrypto,
         createWebSocket: (url) => new WebSocket(url),
         deviceName: Device.deviceName ?? Device.modelName ?? '',
+        serverUrl: serverUrlSchema.safeParse(process.env.EXPO_PUBLIC_SERVER_URL).data,
+        fetch: (url, init) => fetch(url, init),
+        billing: unavailableBilling,
         secureStorage,
         preferenceStorage: AsyncStorage,
         openCacheStorage: (encryptionKey) => createMMKV({ id: 'cache', encryptionKey, encryptionType: 'AES-256' }),

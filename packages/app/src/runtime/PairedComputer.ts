@@ -1,20 +1,32 @@
-import { ComputerConnection, type PairingKeys, type Unsubscribe } from '@sidedesk/client';
+import { ComputerConnection, type PairingKeys, type RelayRoute, type Unsubscribe } from '@sidedesk/client';
 import { formatAddress, type HelloResult, type NetworkAddress } from '@sidedesk/protocol';
 import { createStore, type StoreApi } from 'zustand';
 import { Outbox } from '@/features/chat/Outbox';
 import { createSessionOverview, type SessionOverview } from '@/features/sessions/sessionOverview';
 import type { AppServices, DiscoveredComputer } from '@/services';
+import type { Account } from './Account';
 import type { ComputerCache } from './ComputerCache';
-import type { ComputerRecord } from './PairingStorage';
+import type { ComputerRecord, PairingStorage } from './PairingStorage';
+import { RemoteAccess } from './RemoteAccess';
 
 const MAX_ADVERTISED_ADDRESS_COUNT = 4;
 const MAX_STORED_ADDRESS_COUNT = 8;
+
+interface PairedComputerOptions {
+    record: ComputerRecord;
+    keys: PairingKeys;
+    cache: ComputerCache;
+    storage: PairingStorage;
+    account: Account;
+}
 
 /** One paired computer: its record, its connection and the state that the daemon pushes. */
 export class PairedComputer {
     readonly fingerprint: string;
     readonly record: StoreApi<ComputerRecord>;
+    readonly cache: ComputerCache;
     readonly connection: ComputerConnection;
+    readonly remoteAccess: RemoteAccess;
     readonly overview: StoreApi<SessionOverview>;
     readonly outbox: Outbox;
     /** Only hints: the handshake verifies the computer's key at whichever address answers. */
@@ -23,17 +35,19 @@ export class PairedComputer {
 
     constructor(
         private readonly services: AppServices,
-        record: ComputerRecord,
-        keys: PairingKeys,
-        readonly cache: ComputerCache,
+        { record, keys, cache, storage, account }: PairedComputerOptions,
     ) {
         this.fingerprint = record.fingerprint;
         this.record = createStore(() => record);
+        this.cache = cache;
         this.connection = new ComputerConnection({
             environment: services,
             keys,
             getAddresses: () => this.listAddresses(),
+            getRelayRoute: () => this.getRelayRoute(account),
+            onAccountRefusal: () => account.checkEntitlement(),
         });
+        this.remoteAccess = new RemoteAccess(this.connection, storage, record.fingerprint, services.serverUrl);
         this.overview = createSessionOverview(this.connection, cache);
         this.outbox = new Outbox(this.connection, cache, services.crypto);
         this.connection.onHello((hello) => this.updateRecord(hello));
@@ -60,6 +74,15 @@ export class PairedComputer {
         return [...new Map(addresses.map((address) => [formatAddress(address), address])).values()];
     }
 
+    private getRelayRoute(account: Account): RelayRoute | undefined {
+        const { grant } = this.remoteAccess.store.getState();
+        const { session, isEntitled } = account.store.getState();
+        if (!grant || !session || !isEntitled) {
+            return undefined;
+        }
+        return { ...grant, sessionToken: session.token, computerId: this.record.getState().computerId };
+    }
+
     private updateRecord({ computerName, daemonVersion, homeDirectory }: HelloResult): void {
         const addresses = this.listAddresses().slice(0, MAX_STORED_ADDRESS_COUNT);
         this.record.setState({ name: computerName, daemonVersion, homeDirectory, addresses });
@@ -67,7 +90,8 @@ export class PairedComputer {
 
     /** Looks for a new address while the known ones fail. */
     private updateScan(): void {
-        if (this.connection.getStatus() === 'unreachable' && this.services.lifecycle.isForeground()) {
+        const isAddressMissing = this.connection.getStatus() === 'unreachable' || this.connection.getMode() === 'relay';
+        if (isAddressMissing && this.services.lifecycle.isForeground()) {
             this.stopScan ??= this.services.discovery.startScan({
                 onComputersChange: (computers) => this.handleDiscovery(computers),
                 // The known addresses are still retried, and the banner already reports the failure.

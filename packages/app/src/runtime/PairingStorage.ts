@@ -23,11 +23,19 @@ export type ComputerRecord = z.infer<typeof computerRecordSchema>;
 const storedRecordsSchema = z.object({ version: z.literal(1), records: z.array(computerRecordSchema) });
 const pairingKeysSchema = z.object({ devicePrivateKey: z.hex(), devicePublicKey: z.hex(), daemonPublicKey: z.hex() });
 
+const relayGrantSchema = z.object({ serverUrl: z.string(), relayToken: z.hex() });
+/** A computer's permission for this device to reach it through one server. */
+export type RelayGrant = z.infer<typeof relayGrantSchema>;
+
+function getRelayGrantName(fingerprint: string): string {
+    return `relay.${fingerprint}`;
+}
+
 function getKeysName(fingerprint: string): string {
     return `pairing.${fingerprint}`;
 }
 
-/** The stored form of pairings: records in the preferences, keys in the secure store. */
+/** The stored form of pairings: records in the preferences, keys and relay tokens in the secure store. */
 export class PairingStorage {
     constructor(private readonly services: AppServices) {}
 
@@ -50,6 +58,18 @@ export class PairingStorage {
 
     deleteKeys(fingerprint: string): Promise<void> {
         return this.services.secureStorage.removeItem(getKeysName(fingerprint));
+    }
+
+    async readRelayGrant(fingerprint: string): Promise<RelayGrant | undefined> {
+        const json = await this.services.secureStorage.getItem(getRelayGrantName(fingerprint));
+        return parseStoredJson(json, relayGrantSchema);
+    }
+
+    /** `undefined` deletes the grant. */
+    writeRelayGrant(fingerprint: string, grant: RelayGrant | undefined): Promise<void> {
+        const { secureStorage } = this.services;
+        const name = getRelayGrantName(fingerprint);
+        return grant ? secureStorage.setItem(name, JSON.stringify(grant)) : secureStorage.removeItem(name);
     }
 
     /** Generates the key on first use. */

@@ -1,6 +1,7 @@
-import type { ConnectionStatus } from '@sidedesk/client';
+import type { ComputerConnection, ConnectionMode, ConnectionStatus } from '@sidedesk/client';
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import type { AccountState } from './Account';
 import type { AppRuntime } from './appRuntime';
 import type { PairedComputer } from './PairedComputer';
 import type { ComputerRecord } from './PairingStorage';
@@ -16,7 +17,11 @@ export function useRuntime(): AppRuntime {
     return runtime;
 }
 
-/** The selected computer. */
+export function useAccountState(): AccountState {
+    return useStore(useRuntime().account.store);
+}
+
+/** The selected computer, unless a nearer `ComputerContext` provides another. */
 export function useComputer(): PairedComputer {
     const computer = use(ComputerContext);
     if (!computer) {
@@ -29,10 +34,18 @@ export function useComputerRecord(): ComputerRecord {
     return useStore(useComputer().record);
 }
 
-export function useConnectionStatus(): ConnectionStatus {
+function useConnectionValue<Value>(readValue: (connection: ComputerConnection) => Value): Value {
     const { connection } = useComputer();
     const subscribeToStatus = useCallback((onChange: () => void) => connection.onStatusChange(onChange), [connection]);
-    return useSyncExternalStore(subscribeToStatus, () => connection.getStatus());
+    return useSyncExternalStore(subscribeToStatus, () => readValue(connection));
+}
+
+export function useConnectionStatus(): ConnectionStatus {
+    return useConnectionValue((connection) => connection.getStatus());
+}
+
+export function useConnectionMode(): ConnectionMode | undefined {
+    return useConnectionValue((connection) => connection.getMode());
 }
 
 /** Whether screens are read-only. While the status is `connecting` they are not, because requests wait for it. */

@@ -1,4 +1,4 @@
-import type { ConnectionStatus } from '@sidedesk/client';
+import type { ConnectionMode, ConnectionStatus } from '@sidedesk/client';
 
 export const connectionStrings = {
     statusLabels: {
@@ -10,10 +10,17 @@ export const connectionStrings = {
         app_outdated: 'Needs update',
         daemon_outdated: 'Needs update',
     } satisfies Record<ConnectionStatus, string>,
+    relayLabel: 'Relay',
     unreachableTitle: 'Unreachable',
     unreachableDescription: 'Showing the last known state. Reconnecting…',
     pairAgain: 'Pair again',
 };
+
+export function describeConnection(status: ConnectionStatus, mode?: ConnectionMode): string {
+    return status === 'connected' && mode === 'relay'
+        ? connectionStrings.relayLabel
+        : connectionStrings.statusLabels[status];
+}
 
 export const connectionErrorStrings = {
     app_outdated: 'Update this app to connect to your computer.',

@@ -7,9 +7,11 @@ import { pairingErrorStrings } from './pairing';
 import { processErrorStrings } from './processes';
 import { questionErrorStrings } from './questions';
 import { sessionErrorStrings } from './sessions';
+import { accountErrorStrings } from './subscription';
 import { terminalErrorStrings } from './terminal';
 
 export const errorStrings: Record<ErrorCode, string> = {
+    ...accountErrorStrings,
     ...connectionErrorStrings,
     ...pairingErrorStrings,
     ...questionErrorStrings,

@@ -5,4 +5,6 @@ export const moreStrings = {
     processesDescription: 'Running programs, ports and dev servers',
     pipelines: 'CI/CD',
     pipelinesDescription: 'Pipelines, logs and deploy approvals',
+    settingsCaption: 'Settings',
+    formatPairedCount: (count: number): string => `${count} paired`,
 };

@@ -1,5 +1,6 @@
 export const pairingStrings = {
     tagline: 'Your coding agents, terminals and git, away from your desk.',
+    addComputerTitle: 'Pair another computer',
     nearbyComputers: 'Computers on this network',
     searching: 'Looking for your computer…',
     noComputerFound: 'No computer found — install the agent and keep both on the same Wi-Fi',
@@ -20,7 +21,6 @@ export const pairingStrings = {
     codeHeading: 'Enter the code',
     formatCodeDescription: (computerName: string): string => `Type the six digits shown on ${computerName}.`,
     codeLabel: 'Pairing code',
-    checkingCode: 'Checking the code…',
     formatWrongCode: (attemptCount: number): string =>
         `Wrong code. ${attemptCount} ${attemptCount === 1 ? 'attempt' : 'attempts'} left.`,
     wordsHeading: 'Compare the words',

@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { ScrollContent } from '@/components/ScrollContent';
 import { TabScreen } from '@/components/TabScreen';
+import { useAccountState, useRuntime } from '@/runtime/runtimeHooks';
+import { computerStrings } from '@/strings/computers';
 import { moreStrings } from '@/strings/more';
+import { subscriptionStrings } from '@/strings/subscription';
 
 export function MoreScreen(): ReactNode {
     const navigation = useNavigation();
+    const computerCount = useStore(useRuntime().computers.store, ({ computers }) => computers.length);
+    const { entitlement, isEntitled } = useAccountState();
     return (
         <TabScreen title={moreStrings.title}>
             <ScrollContent>
@@ -23,6 +29,20 @@ export function MoreScreen(): ReactNode {
                         title={moreStrings.pipelines}
                         subtitle={moreStrings.pipelinesDescription}
                         onPress={() => navigation.navigate('Pipelines')}
+                    />
+                </ListGroup>
+                <ListGroup caption={moreStrings.settingsCaption}>
+                    <ListRow
+                        icon="desktop-outline"
+                        title={computerStrings.title}
+                        subtitle={moreStrings.formatPairedCount(computerCount)}
+                        onPress={() => navigation.navigate('Computers')}
+                    />
+                    <ListRow
+                        icon="card-outline"
+                        title={subscriptionStrings.title}
+                        subtitle={subscriptionStrings.planNames[isEntitled ? entitlement.plan : 'free']}
+                        onPress={() => navigation.navigate('Subscription')}
                     />
                 </ListGroup>
             </ScrollContent>

@@ -1,10 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { PAIRING_CODE_LENGTH } from '@sidedesk/protocol';
 import { type ReactNode, useEffect } from 'react';
+import { Banner } from '@/components/Banner';
+import { CodeEntry } from '@/components/CodeEntry';
 import { EmptyState } from '@/components/EmptyState';
 import { StackScreen } from '@/components/StackScreen';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { pairingStrings } from '@/strings/pairing';
-import { CodeEntry } from './CodeEntry';
 import type { PairingRoutes } from './routes';
 import { usePairing } from './usePairing';
 import { WordComparison } from './WordComparison';
@@ -18,6 +20,8 @@ export function PairScreen({ route }: ScreenProps<PairingRoutes['Pair']>): React
     useEffect(() => {
         if (step.name === 'paired') {
             navigation.reset({ routes: [{ name: 'Tabs' }] });
+        } else if (step.name === 'subscriptionRequired') {
+            navigation.dispatch(StackActions.replace('Subscription'));
         }
     }, [step, navigation]);
 
@@ -25,11 +29,15 @@ export function PairScreen({ route }: ScreenProps<PairingRoutes['Pair']>): React
         <StackScreen title={pairingStrings.pairTitle} subtitle={name} hasConnectionBanner={false}>
             {(step.name === 'entering' || step.name === 'checking') && (
                 <CodeEntry
-                    computerName={name}
+                    title={pairingStrings.codeHeading}
+                    description={pairingStrings.formatCodeDescription(name)}
+                    label={pairingStrings.codeLabel}
+                    digitCount={PAIRING_CODE_LENGTH}
                     isChecking={step.name === 'checking'}
-                    errorText={step.name === 'entering' ? step.errorText : undefined}
                     onSubmit={submitCode}
-                />
+                >
+                    {step.name === 'entering' && step.errorText !== undefined && <Banner message={step.errorText} />}
+                </CodeEntry>
             )}
             {(step.name === 'verifying' || step.name === 'confirming') && (
                 <WordComparison

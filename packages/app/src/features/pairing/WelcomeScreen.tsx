@@ -4,16 +4,17 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { CodeBox } from '@/components/CodeBox';
 import { Logo } from '@/components/Logo';
 import { ScrollContent } from '@/components/ScrollContent';
-import { SectionCaption } from '@/components/SectionCaption';
+import { useAccountState } from '@/runtime/runtimeHooks';
 import { commonStrings } from '@/strings/common';
 import { pairingStrings } from '@/strings/pairing';
-import { DiscoveredComputerList } from './DiscoveredComputerList';
+import { subscriptionStrings } from '@/strings/subscription';
+import { ComputerFinder } from './ComputerFinder';
 
 export function WelcomeScreen(): ReactNode {
     const navigation = useNavigation();
+    const { session } = useAccountState();
     return (
         <View style={styles.screen}>
             <ScrollContent>
@@ -26,16 +27,14 @@ export function WelcomeScreen(): ReactNode {
                         {pairingStrings.tagline}
                     </AppText>
                 </View>
-                <View>
-                    <SectionCaption text={pairingStrings.commandHint} />
-                    <CodeBox>{pairingStrings.pairCommand}</CodeBox>
-                </View>
-                <DiscoveredComputerList />
-                <Button
-                    variant="link"
-                    label={pairingStrings.enterAddress}
-                    onPress={() => navigation.navigate('ManualAddress')}
-                />
+                <ComputerFinder />
+                {session && (
+                    <Button
+                        variant="link"
+                        label={subscriptionStrings.title}
+                        onPress={() => navigation.navigate('Subscription')}
+                    />
+                )}
             </ScrollContent>
         </View>
     );

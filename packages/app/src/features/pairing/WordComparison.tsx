@@ -5,9 +5,9 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/ListGroup';
 import { ScrollContent } from '@/components/ScrollContent';
+import { StepHeading } from '@/components/StepHeading';
 import { commonStrings } from '@/strings/common';
 import { pairingStrings } from '@/strings/pairing';
-import { StepHeading } from './StepHeading';
 
 interface WordComparisonProps {
     words: string[];

@@ -9,7 +9,7 @@ export type PairingStep =
     | { name: 'entering'; errorText?: string }
     | { name: 'checking' }
     | { name: 'verifying' | 'confirming'; pairing: UnconfirmedPairing }
-    | { name: 'paired' }
+    | { name: 'paired' | 'subscriptionRequired' }
     | { name: 'failed'; errorText: string };
 
 export interface PairingFlow {
@@ -43,6 +43,12 @@ export function usePairing(addresses: NetworkAddress[]): PairingFlow {
         attemptRef.current = attempt.catch(() => undefined);
         try {
             const pairing = await attempt;
+            // Only the handshake proves which computer is at the address.
+            if (!computers.canPairComputer(pairing.fingerprint)) {
+                pairing.cancelPairing();
+                setStep({ name: 'subscriptionRequired' });
+                return;
+            }
             setStep({ name: 'verifying', pairing });
             void pairing.closed.then((error) =>
                 setStep((current) =>

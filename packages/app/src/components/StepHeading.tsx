@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { AppText } from '@/components/AppText';
+import { AppText } from './AppText';
 
 export function StepHeading({ title, description }: { title: string; description: string }): ReactNode {
     return (

@@ -1,0 +1,4 @@
+export type ComputerRoutes = {
+    Computers: undefined;
+    Computer: { fingerprint: string };
+};

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { createStore } from 'zustand';
+import type { KeyValueStorage } from '@/services';
+import { parseStoredJson } from './parseStoredJson';
+
+const STORAGE_KEY = 'preferences';
+
+/** A new field needs a default or must be optional, so that stored preferences still parse. */
+const preferenceValuesSchema = z.object({
+    /** The fingerprint of the selected computer. */
+    activeComputerId: z.string().optional(),
+});
+export type PreferenceValues = z.infer<typeof preferenceValuesSchema>;
+
+const storedPreferencesSchema = z.object({ version: z.literal(1), values: preferenceValuesSchema });
+
+/** This device's settings. Nothing here is secret. */
+export class Preferences {
+    readonly store = createStore<PreferenceValues>(() => preferenceValuesSchema.parse({}));
+
+    constructor(private readonly storage: KeyValueStorage) {}
+
+    async load(): Promise<void> {
+        const stored = parseStoredJson(await this.storage.getItem(STORAGE_KEY), storedPreferencesSchema);
+        this.store.setState(stored?.values ?? {});
+    }
+
+    /** Changes `store` at once, and resolves when the values are written. */
+    updateValues(changes: Partial<PreferenceValues>): Promise<void> {
+        this.store.setState(changes);
+        return this.storage.setItem(STORAGE_KEY, JSON.stringify({ version: 1, values: this.store.getState() }));
+    }
+}
