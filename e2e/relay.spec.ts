@@ -33,10 +33,10 @@ test('connects through the relay after an app restart', async ({ phone }) => {
     await expect(phone.getButton('Studio · Relay')).toBeVisible();
 });
 
-test('leaves the relay after a lapse', async ({ phone, account }) => {
+test('leaves the relay after a lapse, and says why', async ({ phone, account }) => {
     await account.callBilling('simulateLapse');
 
     await phone.setForeground(true);
 
-    await expect(phone.getText('Unreachable').first()).toBeVisible();
+    await expect(phone.page.getByRole('alert').getByText(/Remote access needs/)).toBeVisible();
 });

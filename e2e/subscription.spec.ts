@@ -17,7 +17,7 @@ test("a free user's app and daemon send the server nothing", async ({ phone, acc
     await phone.setForeground(true);
     await daemon.stop();
     await phone.changeNetwork();
-    await expect(phone.getText('Unreachable')).toBeVisible();
+    await expect(phone.page.getByRole('alert').getByText('Unreachable')).toBeVisible();
 
     await fetch(`${server.url}/marker`);
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useComputer, useComputerRecord, useConnectionStatus } from '@/runtime/runtimeHooks';
+import { useStore } from 'zustand';
+import { useAccountState, useComputer, useComputerRecord, useConnectionStatus } from '@/runtime/runtimeHooks';
 import { commonStrings } from '@/strings/common';
 import { connectionStrings } from '@/strings/connection';
 import { errorStrings } from '@/strings/errors';
@@ -8,9 +9,12 @@ import { Banner } from './Banner';
 
 export function ConnectionBanner(): ReactNode {
     const navigation = useNavigation();
-    const { connection } = useComputer();
+    const { connection, remoteAccess } = useComputer();
     const { name, addresses } = useComputerRecord();
     const status = useConnectionStatus();
+    const { session, isEntitled } = useAccountState();
+    const isRelayBlocked = useStore(remoteAccess.store, ({ grant }) => grant !== undefined) && !(isEntitled && session);
+    const planAction = { label: connectionStrings.viewPlan, onPress: (): void => navigation.navigate('Subscription') };
     const retryAction = { label: commonStrings.retry, onPress: (): void => connection.connect() };
 
     switch (status) {
@@ -20,8 +24,12 @@ export function ConnectionBanner(): ReactNode {
                     tone="neutral"
                     icon="cloud-offline-outline"
                     title={connectionStrings.unreachableTitle}
-                    message={connectionStrings.unreachableDescription}
-                    action={retryAction}
+                    message={
+                        isRelayBlocked
+                            ? connectionStrings.relayBlockedDescription
+                            : connectionStrings.unreachableDescription
+                    }
+                    action={isRelayBlocked ? planAction : retryAction}
                     isFullWidth
                 />
             );

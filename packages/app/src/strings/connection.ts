@@ -13,6 +13,8 @@ export const connectionStrings = {
     relayLabel: 'Relay',
     unreachableTitle: 'Unreachable',
     unreachableDescription: 'Showing the last known state. Reconnecting…',
+    relayBlockedDescription: 'Reconnecting on this network. Remote access needs a signed-in subscription.',
+    viewPlan: 'View plan',
     pairAgain: 'Pair again',
 };
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { ComputerConnection, revokePairing } from '@sidedesk/client';
 import { createFakeLink } from '@sidedesk/fakes/network/createFakeLink';
 import { nodeClientEnvironment } from '@sidedesk/fakes/network/nodeClientEnvironment';
-import { stopAfterTest } from '@sidedesk/harness/cleanups';
+import { addCleanup, stopAfterTest } from '@sidedesk/harness/cleanups';
 import { openServerStores } from '@sidedesk/harness/serverProcess';
 import { connectClient, createClient, startPairedDaemon, waitForStatus } from '@sidedesk/harness/testClient';
 import { startTestDaemon } from '@sidedesk/harness/testDaemon';
@@ -81,7 +81,7 @@ it('stores no relay token on the computer', async () => {
 it('moves to a direct channel without failing a request or reporting "unreachable"', async () => {
     const { daemon, client, directAddresses } = await connectThroughRelay();
     const requestsByStatus = {};
-    client.onStatusChange((status) => (requestsByStatus[status] = client.sendRequest('share.list', {})));
+    addCleanup(client.onStatusChange((status) => (requestsByStatus[status] = client.sendRequest('share.list', {}))));
 
     directAddresses.push(daemon.address);
     client.connect();
