@@ -10,14 +10,14 @@ const MONTHLY = { plan: 'monthly', active: true, expiresAt: Date.now() + 3_600_0
 
 /** Services whose server answers each path from `responses`. A body with a `code` is an error; a missing one, no reply. */
 function createServerServices(responses) {
-    async function fetch(url) {
+    async function fetchResponse(url) {
         const body = await responses[url.replace(SERVER_URL, '')];
         if (!body) {
             throw new TypeError('Network request failed');
         }
         return { ok: !body.code, json: async () => body };
     }
-    return { serverUrl: SERVER_URL, fetch };
+    return { serverUrl: SERVER_URL, fetch: fetchResponse };
 }
 
 async function startSignedInRuntime(entitlement) {
