@@ -31,9 +31,13 @@ export class DirectoryLister {
             dirents
                 .slice(offset, endOffset)
                 .filter(({ name }) => this.sharedDirectories.isRealPathShared(join(realPath, name)))
-                .map((dirent) => describeEntry(this.sharedDirectories, path, dirent)),
+                .map((dirent) => describeEntry(this.sharedDirectories, realPath, dirent)),
         );
-        return { entries, remainingCount: Math.max(dirents.length - endOffset, 0) };
+        return {
+            // Paths extend the requested one, so that a cycle of symbolic links is not a cycle in the app's tree.
+            entries: entries.map((entry) => ({ ...entry, path: join(path, entry.name) })),
+            remainingCount: Math.max(dirents.length - endOffset, 0),
+        };
     }
 
     clearListings(): void {

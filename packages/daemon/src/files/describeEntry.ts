@@ -7,12 +7,13 @@ import type { SharedDirectories } from '../sharing/SharedDirectories';
 /** A symbolic link takes the type and size of its target, but only if that target is shared. */
 export async function describeEntry(
     sharedDirectories: SharedDirectories,
-    parentPath: string,
+    realParentPath: string,
     dirent: Dirent,
 ): Promise<DirectoryEntry> {
-    const entry = { name: dirent.name, path: join(parentPath, dirent.name), isSymbolicLink: dirent.isSymbolicLink() };
+    const path = join(realParentPath, dirent.name);
+    const entry = { name: dirent.name, path, isSymbolicLink: dirent.isSymbolicLink() };
     try {
-        const stats = await lstat(sharedDirectories.resolveSharedPath(entry.path));
+        const stats = await lstat(entry.isSymbolicLink ? sharedDirectories.resolveSharedPath(path) : path);
         return { ...entry, isDirectory: stats.isDirectory(), byteCount: stats.isFile() ? stats.size : undefined };
     } catch {
         // The entry stays listed, and opening it reports the error.

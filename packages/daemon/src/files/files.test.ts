@@ -84,6 +84,14 @@ describe('fs.list', () => {
         ]);
     });
 
+    it('gives the entries of a linked directory paths below the link', async () => {
+        symlinkSync('.', getPath('src/self'));
+
+        const { entries } = await client.sendRequest('fs.list', { path: getPath('src/self'), offset: 0 });
+
+        expect(entries.map(({ path }) => path)).toContain(getPath('src/self/self'));
+    });
+
     it('omits the state directory', async () => {
         await daemon.control.sendRequest('share.add', { path: daemon.home.homeDirectory });
 
