@@ -21,7 +21,7 @@ export const fileStrings = {
         tail: (shownSize: string, totalSize: string): string => `Showing the last ${shownSize} of ${totalSize}.`,
     },
     showPart: { head: 'Show start', tail: 'Show end' },
-    notUtf8: 'Characters that were not saved as UTF-8 appear as \uFFFD.',
+    notUtf8: 'Text not saved as UTF-8 appears as \uFFFD.',
     downloading: 'Loading from your computer',
     downloadCancelled: 'Cancelled',
     downloadWaiting: 'Waiting for your computer',

@@ -16,6 +16,15 @@ export function renderCodeLine(line: string, spans: SyntaxSpan[] = []): (Node | 
     });
 }
 
+/** Wrapped lines make a section taller than estimated, and WebKit does not compensate for growth above the viewport. */
+function preserveScrollPosition(section: HTMLElement, updateSection: () => void): void {
+    const { bottom, height } = section.getBoundingClientRect();
+    updateSection();
+    if (bottom < 0) {
+        window.scrollBy(0, section.getBoundingClientRect().height - height);
+    }
+}
+
 function createSection(lines: string[], spansByLine: SyntaxSpan[][], startIndex: number): HTMLElement {
     const section = createElement('div', 'section');
     const sectionLines = lines.slice(startIndex, startIndex + SECTION_LINE_COUNT);
@@ -34,7 +43,7 @@ function createSection(lines: string[], spansByLine: SyntaxSpan[][], startIndex:
     if (startIndex === 0 || startIndex + sectionLines.length === lines.length) {
         appendLines();
     } else {
-        onNearViewport(section, appendLines);
+        onNearViewport(section, () => preserveScrollPosition(section, appendLines));
     }
     return section;
 }

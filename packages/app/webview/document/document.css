@@ -25,6 +25,8 @@ main.code {
     min-height: 100vh;
     padding: 12px;
     background: var(--colors-code);
+    /* See preserveScrollPosition. */
+    overflow-anchor: none;
 
     .section {
         min-height: calc(var(--line-count) * 1.5em);

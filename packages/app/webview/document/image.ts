@@ -41,8 +41,8 @@ export async function showImage(file: Blob, name: string): Promise<void> {
     }
     image.alt = name;
     image.addEventListener('dblclick', (event) => toggleZoom(image, event));
-    document.body.replaceChildren(
-        createElement('main', 'image', [image]),
-        createElement('div', 'indicator', [`${image.naturalWidth} × ${image.naturalHeight}`]),
-    );
+    document.body.replaceChildren(createElement('main', 'image', [image]));
+    if (file.type !== 'image/svg+xml') {
+        document.body.append(createElement('div', 'indicator', [`${image.naturalWidth} × ${image.naturalHeight}`]));
+    }
 }

@@ -71,6 +71,7 @@ main.markdown {
 
     .image-placeholder {
         display: inline-block;
+        margin: 2px 0;
         padding: 4px 8px;
         border: 1px dashed var(--colors-tertiaryText);
         border-radius: 8px;
