@@ -3,6 +3,7 @@ import { ProtocolError } from '@sidedesk/protocol';
 import type { DaemonContext } from '../../daemonContext';
 import { hasSystemErrorCode } from '../../systemErrors';
 import type { ProcessReader } from '../platforms/processReader';
+import { redactProcessError } from '../redactProcessError';
 import { DevServerRun } from './DevServerRun';
 import type { DevServerDefinition } from './DevServerStore';
 import { findExternalInstance } from './findExternalInstance';
@@ -34,6 +35,6 @@ export async function launchDevServer(
         if (hasSystemErrorCode(error, 'ENOENT')) {
             throw new ProtocolError('dev_server_program_missing', `program "${program}" was not found`);
         }
-        throw error;
+        throw redactProcessError(error, program);
     }
 }

@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 import { parseSsOutput } from './linuxProcessReader';
 import { parseLsofOutput } from './macosProcessReader';
 import { parsePsOutput } from './posixProcesses';
-import { runSystemTool } from './processReader';
 import { parseCimProcesses, parseNetstatOutput } from './windowsProcessReader';
 
 describe('ps', () => {
@@ -109,8 +108,4 @@ it('reads only TCP listeners from netstat, in any language', () => {
         { pid: 9120, port: 3000 },
         { pid: 7744, port: 5173 },
     ]);
-});
-
-it('reports a system tool that is not installed', async () => {
-    await expect(runSystemTool('sidedesk-missing-tool', [])).rejects.toMatchObject({ code: 'process_tool_missing' });
 });

@@ -1,6 +1,7 @@
 import { ProtocolError } from '@sidedesk/protocol';
 import { executeFile } from '../../system/executeFile';
 import { hasSystemErrorCode } from '../../systemErrors';
+import { redactProcessError } from '../redactProcessError';
 
 const TOOL_TIMEOUT_MS = 20_000;
 const MAX_TOOL_OUTPUT_BYTES = 64 * 1024 * 1024;
@@ -45,6 +46,6 @@ export async function runSystemTool(program: string, args: string[], environment
         if (hasSystemErrorCode(error, 'ENOENT')) {
             throw new ProtocolError('process_tool_missing', `program "${program}" is not installed`);
         }
-        throw error;
+        throw redactProcessError(error, program);
     }
 }

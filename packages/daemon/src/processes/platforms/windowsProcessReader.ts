@@ -6,7 +6,7 @@ const CPU_TICKS_PER_MS = 10_000;
 // Selects by logon session, because reading the owner costs one more CIM call for each process.
 const PROCESS_SCRIPT = [
     '[Console]::OutputEncoding = [Text.UTF8Encoding]::new($false);',
-    "$filter = 'SessionId = ' + (Get-Process -Id $PID).SessionId;",
+    "$filter = 'SessionId = {0} AND ProcessId <> {1}' -f (Get-Process -Id $PID).SessionId, $PID;",
     "$startTime = @{ Name = 'StartTime'; Expression = { [string]$_.CreationDate.ToFileTimeUtc() } };",
     'ConvertTo-Json -Compress -InputObject @(Get-CimInstance Win32_Process -Filter $filter |',
     'Select-Object ProcessId, ParentProcessId, Name, CommandLine, UserModeTime, KernelModeTime, $startTime)',
