@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { MAX_PROCESS_COUNT, type ProcessInfo, type ProcessList } from '@sidedesk/protocol';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { AppText } from '@/components/AppText';
 import { CardSegment } from '@/components/CardSegment';
 import { EmptyState } from '@/components/EmptyState';
@@ -29,6 +29,11 @@ export function ProcessListView({ processList, searchText, onSelectProcess }: Pr
     );
     const rows = useMemo(() => buildProcessRows(processes), [processes]);
     const hasDevServerSection = devServers.length > 0 || searchText === '';
+    const listRef = useRef<FlashListRef<ProcessListRow>>(null);
+
+    useEffect(() => {
+        listRef.current?.scrollToTop({ animated: false });
+    }, [searchText]);
 
     function renderRow(row: ProcessListRow): ReactElement {
         if (row.type === 'caption') {
@@ -52,6 +57,7 @@ export function ProcessListView({ processList, searchText, onSelectProcess }: Pr
     }
     return (
         <FlashList
+            ref={listRef}
             data={rows}
             renderItem={({ item }) => renderRow(item)}
             keyExtractor={(row) => row.key}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { processStrings } from '@/strings/processes';
+import { abbreviateCommand } from './abbreviateCommand';
 import { PortBadges } from './PortBadges';
 
 export function ProcessRow({ processInfo, onPress }: { processInfo: ProcessInfo; onPress: () => void }): ReactNode {
@@ -21,11 +22,11 @@ export function ProcessRow({ processInfo, onPress }: { processInfo: ProcessInfo;
                     </AppText>
                 </View>
                 <AppText variant="code" color="tertiaryText" numberOfLines={1}>
-                    {command}
+                    {abbreviateCommand(command)}
                 </AppText>
                 <PortBadges ports={ports} />
             </View>
-            <Icon name={isProtected ? 'lock-closed-outline' : 'stop-circle-outline'} color="tertiaryText" />
+            <Icon name={isProtected ? 'lock-closed-outline' : 'chevron-forward'} size={18} color="tertiaryText" />
         </Pressable>
     );
 }

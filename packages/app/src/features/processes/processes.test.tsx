@@ -14,7 +14,7 @@ const RUNNING_SERVER = {
 const CRASHED_SERVER = { ...RUNNING_SERVER, ports: [], status: { state: 'stopped', cause: 'exited', exitCode: 1 } };
 
 function createProcess(pid, name, overrides = {}) {
-    const defaults = { startTime: 'first', command: `/usr/bin/${name}`, cpuPercent: 0, ports: [], isProtected: false };
+    const defaults = { startTime: 'first', command: `${name} -v`, cpuPercent: 0, ports: [], isProtected: false };
     return { pid, name, ...defaults, ...overrides };
 }
 
