@@ -4,6 +4,8 @@ import { appTheme } from './appTheme';
 const NORMAL_COLORS = ['#182126', '#FF7A72', '#50C878', '#F6C96F', '#5FA8FF', '#D49BF5', '#4FCFD6', '#C8C0B4'];
 const BRIGHT_COLORS = ['#8A969E', '#FFA39D', '#83E3A3', '#FFE0A0', '#94C5FF', '#E6C0FF', '#8CE8EC', '#F3EFE7'];
 
+export const terminalColors = { cursor: 'rgba(255, 178, 46, 0.45)', selection: 'rgba(255, 178, 46, 0.28)' } as const;
+
 const CUBE_LEVELS = [0, 95, 135, 175, 215, 255];
 const GRAY_LEVELS = Array.from({ length: 24 }, (_, index) => 8 + index * 10);
 
@@ -37,7 +39,7 @@ function getLuminance(color: string): number {
         .reduce((sum, value, index) => sum + value * (LUMINANCE_WEIGHTS[index] as number), 0);
 }
 
-export function getContrastRatio(firstColor: string, secondColor: string): number {
+function getContrastRatio(firstColor: string, secondColor: string): number {
     const ratio = (getLuminance(firstColor) + 0.05) / (getLuminance(secondColor) + 0.05);
     return Math.max(ratio, 1 / ratio);
 }
