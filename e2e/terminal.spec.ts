@@ -2,6 +2,8 @@ import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from './support/fixtures';
 
+const CELL_WIDTH = 7.2;
+
 function getLine(phone, text) {
     return phone.page.getByTestId('terminal-grid').getByText(text, { exact: true }).first();
 }
@@ -19,7 +21,7 @@ async function typeKeys(phone, keys) {
 
 async function getCellPoint(phone, lineText, column = 0) {
     const { x, y, height } = await getLine(phone, lineText).boundingBox();
-    return { x: x + (column + 0.5) * 7.2, y: y + height / 2 };
+    return { x: x + (column + 0.5) * CELL_WIDTH, y: y + height / 2 };
 }
 
 /** Puts one finger on each of `startPoints`, waits for `beforeMove`, and drags them to `endPoints`. */
@@ -77,7 +79,7 @@ test('reattaches after a disconnection and shows what was printed meanwhile', as
     await expect(getLine(phone, 'waiting')).toBeVisible();
 
     link.stop();
-    await expect(phone.getText('Unreachable')).toBeVisible();
+    await expect(phone.page.getByRole('alert')).toContainText('Unreachable');
     writeFileSync(join(daemon.home.homeDirectory, 'go'), '');
     await phone.announceDaemon(daemon);
 

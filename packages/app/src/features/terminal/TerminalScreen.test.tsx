@@ -56,7 +56,8 @@ function openTab(name) {
     fireEvent.press(screen.getByRole('tab', { name }));
 }
 
-async function layOutViewport(width = 370, height = 484) {
+/** At Jest's font scale of 2, a cell is 14.4 by 31 points. */
+async function layOutViewport(width = 730, height = 934) {
     fireEvent(await screen.findByTestId('terminal-viewport'), 'layout', { nativeEvent: { layout: { width, height } } });
 }
 
@@ -100,7 +101,7 @@ it('shows the current screen while the history is loading', async () => {
 it('resizes the terminal after a rotation', async () => {
     const { daemon } = await showTerminal();
 
-    await layOutViewport(730, 164);
+    await layOutViewport(1450, 314);
 
     await waitFor(() =>
         expect(daemon.listReceived('term.resize')).toMatchObject([{ size: { columnCount: 100, rowCount: 10 } }]),
@@ -110,7 +111,7 @@ it('resizes the terminal after a rotation', async () => {
 it("keeps the cursor's part of the screen when the keyboard takes the rest", async () => {
     await showTerminal();
 
-    await layOutViewport(370, 164);
+    await layOutViewport(730, 314);
 
     expect(screen.getAllByTestId(/^terminal-line/)).toHaveLength(10);
     expect(within(screen.getByTestId('terminal-line-1')).getByTestId('terminal-cursor')).toBeVisible();

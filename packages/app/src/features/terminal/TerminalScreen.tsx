@@ -111,7 +111,7 @@ export function TerminalScreen(): ReactNode {
                 description={terminalStrings.closeDescription}
                 action={{
                     label: terminalStrings.closeTerminal,
-                    isPending: closing.isPending,
+                    isPending: closing.isPending && closing.variables.terminalId === idToClose,
                     onPress: () => idToClose && closeTerminal(idToClose),
                 }}
                 isDestructive

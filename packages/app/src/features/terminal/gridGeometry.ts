@@ -26,7 +26,11 @@ export function computeGridSize(viewport: Dimensions, cell: CellMetrics): Termin
     };
 }
 
-/** The line after the last one to show. Of a screen that is taller than the viewport, the cursor's part is shown. */
-export function getLiveEndLine({ topLine, rowCount, cursorRow }: TerminalState, visibleRowCount: number): number {
-    return topLine + clampValue(visibleRowCount, cursorRow + 1, rowCount);
+/**
+ * The line after the last one to show. Of a screen that is taller than the viewport, the cursor's part is shown. A
+ * shorter one without enough scrollback is padded at the bottom.
+ */
+export function getLiveEndLine(state: TerminalState, visibleRowCount: number): number {
+    const shownRowCount = clampValue(visibleRowCount, state.cursorRow + 1, state.rowCount);
+    return Math.max(state.topLine + shownRowCount, state.firstLine + visibleRowCount);
 }
