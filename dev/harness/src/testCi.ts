@@ -1,5 +1,6 @@
 import { createFakeCiProvider, type FakeCiProvider } from '@sidedesk/fakes/ci/createFakeCiProvider';
 import type { FakeJob, FakeJobOptions, FakePipeline } from '@sidedesk/fakes/ci/FakeCiProject';
+import type { FakeRequest } from '@sidedesk/fakes/ci/fakeHttpServer';
 import type {
     CiProjectReference,
     CiProviderKind,
@@ -45,6 +46,17 @@ export class TestCiProject {
 
     listPipelines(pageIndex = 0): Promise<MethodResult<'ci.pipelines'>> {
         return this.setup.client.sendRequest('ci.pipelines', { ...this.reference, pageIndex });
+    }
+
+    /** Overwrites `fields` in the JSON replies to the requests that match `pattern`. */
+    overrideFields(pattern: RegExp, fields: object): void {
+        this.provider.interceptRequests(pattern, (getDefaultReply) => ({
+            json: { ...(getDefaultReply().json as object), ...fields },
+        }));
+    }
+
+    listPosts(): FakeRequest[] {
+        return this.provider.requests.filter(({ method }) => method === 'POST');
     }
 
     listStartedJobNames(): string[] {

@@ -47,6 +47,6 @@ export function createCiFeature(context: DaemonContext): CiFeature {
             },
             'ci.list': () => connections.listConnections(),
         },
-        stop: () => logs.deleteLogs(),
+        stop: () => logs.stop(),
     };
 }

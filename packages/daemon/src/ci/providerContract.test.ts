@@ -1,7 +1,7 @@
 import { createFakeCiProvider } from '@sidedesk/fakes/ci/createFakeCiProvider';
 import { UNRECOGNIZED_STATUS } from '@sidedesk/fakes/ci/FakeCiProject';
 import { stopAfterTest } from '@sidedesk/harness/cleanups';
-import { FAILED_JOB, getLogText, PASSED_JOB, RUNNING_JOB, startCiProject, WAITING_JOB } from '@sidedesk/harness/testCi';
+import { FAILED_JOB, PASSED_JOB, startCiProject, WAITING_JOB } from '@sidedesk/harness/testCi';
 import { startTestDaemon } from '@sidedesk/harness/testDaemon';
 import { CI_PROVIDER_KINDS } from '@sidedesk/protocol';
 import { describe, expect, it } from 'vitest';
@@ -95,10 +95,10 @@ describe.each(CI_PROVIDER_KINDS)('%s', (kind) => {
         expect(project.listStartedJobNames()).toHaveLength(1);
     });
 
-    it('reports a gate with its environment', async () => {
+    it('reports a gate with its job and environment', async () => {
         const { gates } = await (await startCiProject(kind)).addPipeline([PASSED_JOB, WAITING_JOB]).getDetail();
 
-        expect(gates).toMatchObject([{ environment: 'production', unavailableReason: null }]);
+        expect(gates).toMatchObject([{ label: WAITING_JOB.name, environment: 'production', unavailableReason: null }]);
     });
 
     it('releases an approved deploy', async () => {
@@ -126,7 +126,7 @@ describe.each(CI_PROVIDER_KINDS)('%s', (kind) => {
         pipeline.firstJob.status = 'success';
 
         await expect(confirmApproval()).rejects.toMatchObject({ code: 'ci_action_unavailable' });
-        expect(project.provider.requests.filter(({ method }) => method === 'POST')).toEqual([]);
+        expect(project.listPosts()).toEqual([]);
     });
 
     it('does not repeat a POST that was answered with 502', async () => {
@@ -136,7 +136,7 @@ describe.each(CI_PROVIDER_KINDS)('%s', (kind) => {
 
         await expect(confirmApproval()).rejects.toMatchObject({ code: 'ci_outcome_unknown' });
         await expect(confirmApproval()).rejects.toMatchObject({ code: 'ci_already_requested' });
-        expect(project.provider.requests.filter(({ method }) => method === 'POST')).toHaveLength(1);
+        expect(project.listPosts()).toHaveLength(1);
     });
 
     it.each([

@@ -14,6 +14,7 @@ import { appendQuery, listAllPages } from '../http/requestHelpers';
 import { type AnsiStyle, applyAnsiStyle } from '../logs/ansiStyles';
 import {
     getRerunUnavailableReason,
+    type GitHubJob,
     type GitHubRun,
     jobSchema,
     pendingDeploymentSchema,
@@ -113,21 +114,21 @@ export class GitHubProvider implements CiProvider {
     }
 
     /** A job can wait at a gate while others keep the run `in_progress`. */
-    private async listGates(
-        project: string,
-        run: GitHubRun,
-        jobs: Pick<GitHubRun, 'status'>[] = [],
-    ): Promise<ApprovalGate[]> {
+    private async listGates(project: string, run: GitHubRun, jobs: GitHubJob[] = []): Promise<ApprovalGate[]> {
         if (run.conclusion === 'action_required') {
             return [toForkGate(run)];
         }
-        if (![run, ...jobs].some(({ status }) => status === 'waiting')) {
+        const waitingJobNames = jobs.filter(({ status }) => status === 'waiting').map(({ name }) => name);
+        if (run.status !== 'waiting' && waitingJobNames.length === 0) {
             return [];
         }
         const path = `${getActionsPath(project)}/runs/${run.id}/pending_deployments`;
         const deployments = await this.http.getJson(path, z.array(pendingDeploymentSchema));
+        // GitHub does not report which job waits for which environment.
+        const canNameJobs = deployments.length === 1 && waitingJobNames.length > 0;
+        const label = canNameJobs ? waitingJobNames.join(', ') : toPipeline(run, []).name;
         return deployments
             .filter(({ reviewers }) => reviewers.length > 0)
-            .map((deployment) => toDeploymentGate(run, deployment));
+            .map((deployment) => toDeploymentGate(label, deployment));
     }
 }

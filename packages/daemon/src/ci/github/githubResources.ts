@@ -36,6 +36,7 @@ export const jobSchema = stateSchema.extend({
     completed_at: isoTimeSchema.nullish(),
     steps: z.array(stateSchema.extend({ name: z.string() })).default([]),
 });
+export type GitHubJob = z.infer<typeof jobSchema>;
 
 export const pendingDeploymentSchema = z.object({
     environment: z.object({ id: z.number(), name: z.string() }),
@@ -71,7 +72,7 @@ export function getRerunUnavailableReason(run: GitHubRun, now: number): CiUnavai
     return now - run.created_at > RERUN_LIFETIME_MS ? 'expired' : null;
 }
 
-export function toJob(job: z.infer<typeof jobSchema>, gates: ApprovalGate[], rerun: Job['rerun']): Job {
+export function toJob(job: GitHubJob, gates: ApprovalGate[], rerun: Job['rerun']): Job {
     const { status, rawStatus } = getStatus(job, gates);
     return {
         id: String(job.id),
@@ -86,10 +87,10 @@ export function toJob(job: z.infer<typeof jobSchema>, gates: ApprovalGate[], rer
     };
 }
 
-export function toDeploymentGate(run: GitHubRun, deployment: z.infer<typeof pendingDeploymentSchema>): ApprovalGate {
+export function toDeploymentGate(label: string, deployment: z.infer<typeof pendingDeploymentSchema>): ApprovalGate {
     return {
         id: String(deployment.environment.id),
-        label: run.name ?? deployment.environment.name,
+        label,
         environment: deployment.environment.name,
         parameters: [],
         unavailableReason: deployment.current_user_can_approve ? null : 'not_approver',

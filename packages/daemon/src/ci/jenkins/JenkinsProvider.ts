@@ -101,8 +101,11 @@ export class JenkinsProvider implements CiProvider {
         };
     }
 
-    async downloadLog(reference: JobReference, resumeOffset = 0): Promise<LogDownload> {
+    async downloadLog(reference: JobReference, resumeOffset = 0): Promise<LogDownload | undefined> {
         const stage = reference.jobId === BUILD_JOB_ID ? undefined : await this.getStage(reference);
+        if (stage?.status === 'queued') {
+            return undefined;
+        }
         if (stage?.logPath) {
             return { ...(await this.http.startDownload(stage.logPath)), isComplete: hasEnded(stage.status) };
         }

@@ -45,12 +45,13 @@ function toGateParameter(definition: z.infer<typeof parameterDefinitionSchema>):
     }
 }
 
-export function toGate({ id, input }: InputExecution, environment: string | null): ApprovalGate {
+export function toGate({ id, input }: InputExecution, buildEnvironment: string | null): ApprovalGate {
     const parameters = input.parameters.flatMap((definition) => toGateParameter(definition) ?? []);
     return {
         id,
         label: input.message,
-        environment,
+        // An input that asks for the environment overrides that of the build.
+        environment: parameters.some(({ name }) => isEnvironmentParameter(name)) ? null : buildEnvironment,
         parameters,
         unavailableReason: parameters.length < input.parameters.length ? 'needs_parameters' : null,
     };

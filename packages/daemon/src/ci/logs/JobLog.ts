@@ -64,8 +64,12 @@ export class JobLog {
         });
     }
 
-    deleteCopy(): Promise<void> {
+    cancelDownload(): void {
         this.activeDownload?.cancel();
+    }
+
+    deleteCopy(): Promise<void> {
+        this.cancelDownload();
         return this.runExclusively(async () => this.copy?.file.deleteFile());
     }
 

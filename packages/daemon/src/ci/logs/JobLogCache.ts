@@ -16,7 +16,7 @@ export class JobLogCache {
     constructor(private readonly context: Pick<DaemonContext, 'stateDirectory' | 'getTime'>) {
         this.directory = join(context.stateDirectory, 'ci-logs');
         // A daemon that crashed leaves its files behind.
-        rmSync(this.directory, { recursive: true, force: true });
+        this.deleteDirectory();
     }
 
     async readPage(provider: CiProvider, { position, ...reference }: MethodParams<'ci.log'>): Promise<LogPage | null> {
@@ -35,6 +35,16 @@ export class JobLogCache {
 
     deleteLogs(): Promise<void> {
         return this.evictLogs(0);
+    }
+
+    /** Does not wait for a provider, which may take until its timeout to answer. */
+    stop(): void {
+        this.logs.forEach((log) => log.cancelDownload());
+        this.deleteDirectory();
+    }
+
+    private deleteDirectory(): void {
+        rmSync(this.directory, { recursive: true, force: true });
     }
 
     private async evictLogs(retainedCount: number): Promise<void> {

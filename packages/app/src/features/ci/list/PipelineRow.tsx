@@ -33,7 +33,7 @@ export function PipelineRow({ provider, reference, pipeline }: PipelineRowProps)
                     <AppText variant="metadata" color="secondaryText" numberOfLines={1} style={styles.branch}>
                         {branch}
                     </AppText>
-                    <AppText variant="metadata" color="tertiaryText">
+                    <AppText variant="metadata" color="tertiaryText" numberOfLines={1} style={styles.commit}>
                         {joinDetails(commit && abbreviateCommit(commit), formatPipelineNumber(pipeline))}
                     </AppText>
                 </View>
@@ -49,5 +49,6 @@ const styles = StyleSheet.create((theme) => ({
     line: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
     name: { flex: 1 },
     source: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs, overflow: 'hidden' },
+    commit: { flexShrink: 0 },
     branch: { flexShrink: 1, paddingRight: theme.spacing.xs },
 }));

@@ -1,15 +1,14 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactNode, useMemo, useRef } from 'react';
-import { type NativeScrollEvent, View } from 'react-native';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { appTheme } from '@/theme/appTheme';
 import { LogLine } from './LogLine';
 import type { LogReader } from './LogReader';
 import { listLogRows, type LogRow, type LogWindow } from './logWindow';
+import { useLogScrolling } from './useLogScrolling';
 
-const END_TOLERANCE = 40;
-/** The next page is requested this many screens before it would become visible. */
-const PREFETCH_SCREEN_COUNT = 2;
+const MIN_SCROLLABLE_ROW_COUNT = 100;
 const CONTENT_STYLE = { paddingVertical: appTheme.spacing.sm };
 
 function renderRow({ item }: ListRenderItemInfo<LogRow>): React.JSX.Element {
@@ -20,41 +19,16 @@ export function LogList({ reader, logWindow }: { reader: LogReader; logWindow: L
     const { pages, anchor } = logWindow;
     const rows = useMemo(() => listLogRows(pages), [pages]);
     const hasNewerPage = pages.at(-1)?.continuation === 'stored';
-    const listRef = useRef<FlashListRef<LogRow>>(null);
-    const previousScrollRef = useRef({ offset: 0, contentHeight: 0 });
+    const { listRef, scrollHandlers, scrollToNewOutput } = useLogScrolling(reader, hasNewerPage);
 
-    /** Measuring rows also moves the offset, so only a move at a constant content height counts as the user's. */
-    function updateFollowing(offset: number, contentHeight: number, endDistance: number): void {
-        const previous = previousScrollRef.current;
-        previousScrollRef.current = { offset, contentHeight };
-        if (endDistance < END_TOLERANCE && !hasNewerPage) {
-            reader.setFollowing(true);
-        } else if (offset < previous.offset && contentHeight === previous.contentHeight) {
-            reader.setFollowing(false);
-        }
-    }
-
-    /** Unlike `onStartReached`, this also requests a page that was skipped because another request was pending. */
-    function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-        const endDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-        const prefetchDistance = layoutMeasurement.height * PREFETCH_SCREEN_COUNT;
-        updateFollowing(contentOffset.y, contentSize.height, endDistance);
-        if (reader.store.getState().failure) {
-            return;
-        }
-        if (contentOffset.y < prefetchDistance) {
+    // A page that a progress bar fills has too few rows to scroll, so scrolling cannot request the next.
+    useEffect(() => {
+        if (rows.length < MIN_SCROLLABLE_ROW_COUNT && hasNewerPage) {
+            reader.loadNewerPage();
+        } else if (rows.length < MIN_SCROLLABLE_ROW_COUNT) {
             reader.loadOlderPage();
         }
-        if (endDistance < prefetchDistance && hasNewerPage) {
-            reader.loadNewerPage();
-        }
-    }
-
-    function scrollToNewOutput(): void {
-        if (reader.store.getState().isFollowing) {
-            listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-        }
-    }
+    }, [reader, rows, hasNewerPage]);
 
     return (
         <View style={styles.container} onLayout={scrollToNewOutput}>
@@ -65,8 +39,7 @@ export function LogList({ reader, logWindow }: { reader: LogReader; logWindow: L
                 renderItem={renderRow}
                 keyExtractor={({ key }) => key}
                 initialScrollIndex={anchor === 'end' && rows.length > 0 ? rows.length - 1 : undefined}
-                onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
-                onScrollBeginDrag={() => reader.setFollowing(false)}
+                {...scrollHandlers}
                 onContentSizeChange={scrollToNewOutput}
                 contentContainerStyle={CONTENT_STYLE}
                 indicatorStyle="white"

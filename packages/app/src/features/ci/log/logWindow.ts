@@ -17,13 +17,19 @@ export interface LogRow {
     spans: LogSpan[];
 }
 
-/** The first two pages, which may both be visible, and as many more as fit the line limit. */
+function countLines(pages: LogPage[]): number {
+    return pages.reduce((sum, { lines }) => sum + lines.length, 0);
+}
+
+/**
+ * Above the limit, keeps half of it and at least the first two pages, which may both be visible. Dropping one page
+ * could leave the row count unchanged, and FlashList then does not maintain the scroll position.
+ */
 function takePagesWithinLimit(pages: LogPage[]): LogPage[] {
-    let lineCount = 0;
-    return pages.filter(({ lines }, index) => {
-        lineCount += lines.length;
-        return index < 2 || lineCount <= MAX_WINDOW_LINE_COUNT;
-    });
+    if (countLines(pages) <= MAX_WINDOW_LINE_COUNT) {
+        return pages;
+    }
+    return pages.filter((_page, index) => index < 2 || countLines(pages.slice(0, index)) < MAX_WINDOW_LINE_COUNT / 2);
 }
 
 /** Adds the page that was read at `position`, and drops pages at the opposite end. */
