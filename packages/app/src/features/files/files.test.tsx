@@ -64,6 +64,18 @@ it('appends the next page of a large directory', async () => {
     expect(screen.getByText('item0')).toBeVisible();
 });
 
+it('expands a loaded directory again while offline', async () => {
+    const { daemon } = await openFilesTab();
+    await screen.findByText('notes');
+    await pressButton(/^shop/);
+    daemon.stop();
+    await screen.findByText('Unreachable');
+
+    await pressButton(/^shop/);
+
+    expect(await screen.findByText('notes')).toBeVisible();
+});
+
 it('opens a search result', async () => {
     const { daemon } = await openFilesTab({ 'fs.search': { entries: [createEntry('cart.js')], isTruncated: false } });
 

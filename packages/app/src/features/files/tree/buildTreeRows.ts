@@ -37,11 +37,15 @@ function listUniqueEntries(pages: PageState[]): DirectoryEntry[] {
     return [...new Map(entries.map((entry) => [entry.name, entry])).values()];
 }
 
-/** Flattens the tree. A directory is expanded if `pagesByPath` has its path. */
-export function buildTreeRows(rootPaths: string[], pagesByPath: Map<string, PageState[]>): TreeRow[] {
+/** Flattens the expanded part of the tree. */
+export function buildTreeRows(
+    rootPaths: string[],
+    expandedPaths: Set<string>,
+    pagesByPath: Map<string, PageState[]>,
+): TreeRow[] {
     function buildChildRows(parentKey: string, parentPath: string, depth: number): TreeRow[] {
         const pages = pagesByPath.get(parentPath);
-        if (!pages) {
+        if (!pages || !expandedPaths.has(parentPath)) {
             return [];
         }
         const status = getListingStatus(pages);
@@ -49,7 +53,7 @@ export function buildTreeRows(rootPaths: string[], pagesByPath: Map<string, Page
         const rows = entries.flatMap((entry): TreeRow[] => {
             const { name, path } = entry;
             const key = `${parentKey}/${name}`;
-            const isExpanded = entry.isDirectory && pagesByPath.has(path);
+            const isExpanded = entry.isDirectory && expandedPaths.has(path);
             const childRows = isExpanded ? buildChildRows(key, path, depth + 1) : [];
             return [{ type: 'entry', key, path, depth, isExpanded, entry }, ...childRows];
         });
@@ -58,7 +62,7 @@ export function buildTreeRows(rootPaths: string[], pagesByPath: Map<string, Page
 
     // Keys start with the root, because one shared directory may also appear inside another.
     return rootPaths.flatMap((path): TreeRow[] => [
-        { type: 'root', key: path, path, isExpanded: pagesByPath.has(path) },
+        { type: 'root', key: path, path, isExpanded: expandedPaths.has(path) },
         ...buildChildRows(`${path}:`, path, 0),
     ]);
 }

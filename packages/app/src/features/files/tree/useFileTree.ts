@@ -24,6 +24,8 @@ function useDirectoryPages(pageCounts: Record<string, number>): Map<string, Page
             queryKey: [fingerprint, 'fs.list', params],
             queryFn: () => connection.sendRequest('fs.list', params),
             enabled: isConnected,
+            // Only an observed query is refetched when a share is removed, so no other may keep a listing.
+            gcTime: 0,
         })),
     });
     const pagesByPath = new Map<string, PageState[]>();
@@ -39,17 +41,25 @@ function useDirectoryPages(pageCounts: Record<string, number>): Map<string, Page
 export function useFileTree(rootPaths: string[]): FileTreeState {
     const { fingerprint } = useComputer();
     const queryClient = useQueryClient();
-    const [pageCounts, setPageCounts] = useState<Record<string, number>>(() =>
-        Object.fromEntries(rootPaths.map((path) => [path, rootPaths.length === 1 ? 1 : 0])),
-    );
+    const [expandedPaths, setExpandedPaths] = useState(rootPaths.length === 1 ? rootPaths : []);
+    const [pageCounts, setPageCounts] = useState(() => Object.fromEntries(rootPaths.map((path) => [path, 1])));
     const refreshTree = useCallback(
         () => queryClient.invalidateQueries({ queryKey: [fingerprint, 'fs.list'] }),
         [queryClient, fingerprint],
     );
     useFocusEffect(useCallback(() => void refreshTree(), [refreshTree]));
+
+    function toggleDirectory(path: string): void {
+        const isExpanded = expandedPaths.includes(path);
+        setExpandedPaths(
+            isExpanded ? expandedPaths.filter((otherPath) => otherPath !== path) : [...expandedPaths, path],
+        );
+        setPageCounts({ ...pageCounts, [path]: pageCounts[path] ?? 1 });
+    }
+
     return {
-        rows: buildTreeRows(rootPaths, useDirectoryPages(pageCounts)),
-        toggleDirectory: (path) => setPageCounts({ ...pageCounts, [path]: pageCounts[path] ? 0 : 1 }),
+        rows: buildTreeRows(rootPaths, new Set(expandedPaths), useDirectoryPages(pageCounts)),
+        toggleDirectory,
         loadNextPage: (path) => setPageCounts({ ...pageCounts, [path]: (pageCounts[path] ?? 0) + 1 }),
         refreshTree,
     };
