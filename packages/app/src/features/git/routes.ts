@@ -1,4 +1,10 @@
+import type { DiffSource } from '@sidedesk/protocol';
+
 export type GitRoutes = {
-    /** An absolute path. The screen finds its repository. */
-    Diff: { path: string };
+    Repository: { repositoryPath: string };
+    /** An absolute path. The screen finds its repository and, without `source`, the area in which it has changes. */
+    Diff: { path: string; source?: DiffSource };
+    NewCommit: { repositoryPath: string };
+    Commit: { repositoryPath: string; commitId: string };
+    Push: { repositoryPath: string };
 };

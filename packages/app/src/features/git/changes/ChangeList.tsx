@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { RepositoryStatus } from '@sidedesk/protocol';
+import { type ReactNode, useMemo, useState } from 'react';
+import { Button } from '@/components/Button';
+import { ChoiceBar } from '@/components/ChoiceBar';
+import { EmptyState } from '@/components/EmptyState';
+import { useIsOffline } from '@/runtime/runtimeHooks';
+import { commitStrings, gitStrings, pushStrings } from '@/strings/git';
+import { ActionBar } from '../ActionBar';
+import { canCommit, CommitBlockers } from '../commit/CommitBlockers';
+import { GitErrorBanner } from '../GitErrorBanner';
+import { ListHeader } from '../ListHeader';
+import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from '../listProps';
+import type { FileListPaging } from '../useFileListQuery';
+import { BranchCard } from './BranchCard';
+import { buildChangeRows, type ChangeFilter } from './buildChangeRows';
+import { ChangeListRow } from './ChangeListRow';
+import { useFileStaging } from './useFileStaging';
+
+const FILTER_CHOICES: { value: ChangeFilter; label: string }[] = [
+    { value: 'all', label: gitStrings.all },
+    { value: 'staged', label: gitStrings.areas.staged },
+    { value: 'unstaged', label: gitStrings.areas.unstaged },
+];
+
+interface ChangeListProps {
+    repositoryPath: string;
+    status: RepositoryStatus;
+    paging: FileListPaging;
+}
+
+export function ChangeList({ repositoryPath, status, paging }: ChangeListProps): ReactNode {
+    const navigation = useNavigation();
+    const isOffline = useIsOffline();
+    const [filter, setFilter] = useState<ChangeFilter>('all');
+    const rows = useMemo(() => buildChangeRows(status, filter), [status, filter]);
+    const { rootPath, branch, staged, unstaged } = status;
+    const staging = useFileStaging(repositoryPath, rootPath);
+    const emptyArea = staged.totalCount + unstaged.totalCount === 0 ? 'all' : filter;
+    const isUnpublished = branch.name !== null && branch.upstream === null;
+
+    return (
+        <>
+            <FlashList
+                data={rows}
+                renderItem={({ item }) => (
+                    <ChangeListRow row={item} rootPath={rootPath} staging={staging} paging={paging} />
+                )}
+                keyExtractor={(row) => row.key}
+                getItemType={(row) => row.type}
+                ListHeaderComponent={
+                    <ListHeader>
+                        <BranchCard repositoryPath={repositoryPath} branch={branch} />
+                        <CommitBlockers status={status} />
+                        <ChoiceBar choices={FILTER_CHOICES} selectedValue={filter} onSelect={setFilter} />
+                    </ListHeader>
+                }
+                ListEmptyComponent={
+                    <EmptyState
+                        icon="checkmark-done-outline"
+                        title={gitStrings.emptyAreaTitles[emptyArea]}
+                        description={gitStrings.emptyAreaDescriptions[emptyArea]}
+                    />
+                }
+                maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+                contentContainerStyle={LIST_CONTENT_STYLE}
+            />
+            <ActionBar notice={<GitErrorBanner error={staging.error} />}>
+                <Button
+                    variant="secondary"
+                    icon="arrow-up"
+                    label={isUnpublished ? pushStrings.publish : pushStrings.push}
+                    isDisabled={isOffline}
+                    onPress={() => navigation.navigate('Push', { repositoryPath })}
+                />
+                <Button
+                    icon="git-commit-outline"
+                    label={commitStrings.commit}
+                    isDisabled={isOffline || !canCommit(status)}
+                    onPress={() => navigation.navigate('NewCommit', { repositoryPath })}
+                />
+            </ActionBar>
+        </>
+    );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { useIsOffline } from '@/runtime/runtimeHooks';
+import { diffStrings } from '@/strings/git';
+import { ActionBar } from '../ActionBar';
+import { GitErrorBanner } from '../GitErrorBanner';
+import { type DiffStagingOptions, useDiffStaging } from './useDiffStaging';
+
+/** The two buttons never swap roles, so a diff that reloads just before a tap cannot stage more than was selected. */
+export function StagingActions(props: DiffStagingOptions): ReactNode {
+    const { from, diff, selection } = props;
+    const { moveFile, moveLines, isMovingFile, isMovingLines, error } = useDiffStaging(props);
+    const isOffline = useIsOffline();
+    const selectedCount = selection.selectedIndexes.size;
+    const notice = selection.isOutdated ? (
+        <Banner tone="information" message={diffStrings.selectionCleared} />
+    ) : (
+        <GitErrorBanner error={error} />
+    );
+
+    return (
+        <ActionBar notice={notice}>
+            <Button
+                variant={diff.canSelectLines ? 'secondary' : 'primary'}
+                label={diff.status === 'conflicted' ? diffStrings.markResolved : diffStrings.moveFile[from]}
+                isPending={isMovingFile}
+                isDisabled={isOffline || isMovingLines}
+                onPress={moveFile}
+            />
+            {diff.canSelectLines && (
+                <Button
+                    label={diffStrings.formatMoveLines(from, selectedCount)}
+                    isPending={isMovingLines}
+                    isDisabled={isOffline || isMovingFile || selectedCount === 0}
+                    onPress={moveLines}
+                />
+            )}
+        </ActionBar>
+    );
+}
