@@ -27,6 +27,11 @@ export const FILE_PROGRAM_RULES: RuleTable = {
         reason: 'edits_project',
         operands: ['write'],
     },
+    'ed ex vi vim nvim nano emacs': {
+        reason: 'runs_program',
+        options: { runs_inline_code: '-c --cmd --eval' },
+        operands: ['write'],
+    },
     mkdir: { reason: 'edits_project', valueOptions: '-m --mode', operands: ['write'] },
     'cp install ditto': {
         reason: 'edits_project',

@@ -60,6 +60,8 @@ export const GIT_RULE: ProgramRule = {
             reason: 'read_only',
             valueOptions: '-e -A -B -C',
             readOptions: '-f',
+            firstOperandOptions: '-e -f',
+            operands: ['text', 'read'],
             options: { runs_inline_code: '-O --open-files-in-pager', runs_program: '--textconv --no-index' },
         },
         branch: {

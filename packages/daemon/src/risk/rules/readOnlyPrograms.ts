@@ -6,7 +6,8 @@ export const READ_ONLY_RULES: RuleTable = {
         'read_only',
     'basename dirname realpath readlink which whereis type tr locale getconf lscpu lsblk sw_vers who w pgrep pidof':
         'read_only',
-    'netstat vmstat lsof': 'read_only',
+    'netstat vmstat': 'read_only',
+    lsof: { reason: 'read_only', patterns: { runs_program: /(^| )-D/ } },
     // `-v` evaluates an array subscript, which can hold a command.
     'test [ printf': { reason: 'read_only', patterns: { runs_inline_code: /(^| )-v/ } },
     ps: { reason: 'read_only', patterns: { reads_credentials: /^[a-z]*e[a-z]*( |$)|(^| )-\w*E/ } },
@@ -14,10 +15,9 @@ export const READ_ONLY_RULES: RuleTable = {
     hostname: { reason: 'read_only', harmlessOptions: '-s -f -i -I -d', operands: ['changes_system'] },
     date: {
         reason: 'read_only',
-        valueOptions: '-d --date -I',
+        valueOptions: '-d --date',
         readOptions: '-f --file',
-        options: { changes_system: '-s --set' },
-        patterns: { changes_system: /^(-u |--utc )?\d/ },
+        patterns: { changes_system: /(^| )(-[uR]*s|--s)|(?<!-[dr] |--date )(?<!\S)\d{4,}(\.\d+)?( |$)/ },
     },
     du: { reason: 'read_only', readOptions: '--files0-from' },
     tree: {

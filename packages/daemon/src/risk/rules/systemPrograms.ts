@@ -1,7 +1,7 @@
 import type { RuleTable } from '../programRule';
 
 export const SYSTEM_PROGRAM_RULES: RuleTable = {
-    'sudo sudoedit su doas pkexec run0 runuser runas chroot nsenter unshare setcap setfacl chown chgrp chattr visudo':
+    'sudo sudoedit su doas pkexec run0 runuser runas chroot nsenter unshare setcap setfacl chown chgrp chattr chflags visudo':
         'raises_privilege',
     'mkfs mke2fs mkswap newfs wipefs blkdiscard fdisk sfdisk cfdisk gdisk sgdisk parted cryptsetup hdparm mdadm badblocks':
         'destroys_data',

@@ -4,12 +4,15 @@ import type { ParsedArguments, RiskCollector, RuleTable } from '../programRule';
 import { DYNAMIC_WORD, type ShellWord } from '../shellWords';
 
 const SED_ADDRESS = String.raw`(?:\d+(?:~\d+)?|\$|\+\d+|/(?:[^/\\\n]|\\.)*/I?)`;
-const SED_SUBSTITUTION = String.raw`[sy]([/|#,:@!])(?:(?:(?!\1)[^\\\n]|\\.)*\1){2}[gpiImM\d]*`;
+const SED_SUBSTITUTION = String.raw`[sy]([/|#,@!])(?:(?:(?!\1)[^\\\n]|\\.)*\1){2}[gpiImM\d]*`;
 /** One command that only transforms the stream, with its addresses and its terminator. */
 const SED_STREAM_COMMAND_PATTERN = new RegExp(
     String.raw`[\s;]*(?:${SED_ADDRESS}(?:,${SED_ADDRESS})? ?)?!?(?:[{}]|(?:${SED_SUBSTITUTION}|[pPdDnNgGhHxlz=]|[qQ]\d*)(?= *(?:[;}\n]|$)))`,
     'gy',
 );
+
+/** sed does not end a regular expression at a delimiter inside brackets, but the pattern above would. */
+const SED_BRACKETED_DELIMITER_PATTERN = /\[\^?\]?[^\]]*[/|#,@!]/;
 
 function listScripts({ options, operands }: ParsedArguments, scriptOptions: string): ShellWord[] {
     return hasOption(options, `${scriptOptions} -f --file`)
@@ -24,10 +27,11 @@ function inspectSedArguments(parsedArguments: ParsedArguments, collector: RiskCo
     const scripts = listScripts({ ...parsedArguments, operands }, '-e --expression');
     for (const script of scripts) {
         const otherCommands = script.value.replace(SED_STREAM_COMMAND_PATTERN, '');
+        const scriptWithoutClasses = script.value.replace(/\[([:.=])\w+\1\]/g, 'a');
         // `e` runs a command, `r` reads a file and `w` writes one.
         if (script.isDynamic || /[erRwW]/.test(otherCommands)) {
             collector.addReason('runs_inline_code');
-        } else if (/[^\s;]/.test(otherCommands)) {
+        } else if (/[^\s;]/.test(otherCommands) || SED_BRACKETED_DELIMITER_PATTERN.test(scriptWithoutClasses)) {
             collector.addReason('runs_program');
         }
     }
