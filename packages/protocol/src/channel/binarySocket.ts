@@ -99,8 +99,10 @@ export class BinarySocket {
         try {
             return await operation();
         } catch (error) {
-            this.close(error instanceof ProtocolError ? error : undefined);
-            throw error;
+            // The curve library throws a plain error for a malformed key.
+            const protocolError = toProtocolError(error, 'invalid_frame');
+            this.close(protocolError);
+            throw protocolError;
         } finally {
             clearTimeout(timer);
         }
