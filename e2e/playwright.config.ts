@@ -1,22 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
-
-const CHROMIUM_COMMANDS = [
-    'chromium',
-    'chromium-browser',
-    'google-chrome',
-    '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
-];
-
-function findChromium() {
-    const path =
-        process.env.CHROMIUM_PATH ??
-        CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-    if (!path) {
-        throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH to its executable.');
-    }
-    return path;
-}
+import { findChromium } from '@sidedesk/harness/findChromium';
 
 const PHONE = { width: 393, height: 852 };
 
