@@ -7,6 +7,8 @@ import { ciScreens } from '@/features/ci/screens';
 import { computerScreens } from '@/features/computers/screens';
 import { fileScreens } from '@/features/files/screens';
 import { gitScreens } from '@/features/git/screens';
+import { NotificationNavigation } from '@/features/notifications/NotificationNavigation';
+import { notificationScreens } from '@/features/notifications/screens';
 import { pairingScreens } from '@/features/pairing/screens';
 import { processScreens } from '@/features/processes/screens';
 import { sessionScreens } from '@/features/sessions/screens';
@@ -27,6 +29,7 @@ const SCREENS: ScreenTable<StackRoutes> = {
     ...ciScreens,
     ...fileScreens,
     ...gitScreens,
+    ...notificationScreens,
     ...processScreens,
     ...sessionScreens,
 };
@@ -51,6 +54,7 @@ export function RootNavigator(): ReactNode {
                             <Stack.Screen key={name} name={name} component={component as ComponentType} />
                         ))}
                     </Stack.Navigator>
+                    <NotificationNavigation />
                 </BottomSheetModalProvider>
             </NavigationContainer>
         </ComputerContext>

@@ -4,6 +4,7 @@ import type { CiRoutes } from '@/features/ci/routes';
 import type { ComputerRoutes } from '@/features/computers/routes';
 import type { FileRoutes } from '@/features/files/routes';
 import type { GitRoutes } from '@/features/git/routes';
+import type { NotificationRoutes } from '@/features/notifications/routes';
 import type { PairingRoutes } from '@/features/pairing/routes';
 import type { ProcessRoutes } from '@/features/processes/routes';
 import type { SessionRoutes } from '@/features/sessions/routes';
@@ -24,6 +25,7 @@ export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined }
     FileRoutes &
     GitRoutes &
     ProcessRoutes &
+    NotificationRoutes &
     SessionRoutes;
 
 declare global {

@@ -9,6 +9,7 @@ const STORAGE_KEY = 'preferences';
 const preferenceValuesSchema = z.object({
     /** The fingerprint of the selected computer. */
     activeComputerId: z.string().optional(),
+    toursSeen: z.array(z.string()).default([]),
 });
 export type PreferenceValues = z.infer<typeof preferenceValuesSchema>;
 

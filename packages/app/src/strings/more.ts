@@ -1,6 +1,8 @@
 export const moreStrings = {
     title: 'More',
     toolsCaption: 'On this computer',
+    notifications: 'Notifications',
+    notificationsDescription: 'Questions, failures and finished work',
     processes: 'Processes',
     processesDescription: 'Running programs, ports and dev servers',
     pipelines: 'CI/CD',

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import type { DaemonEventBody, DaemonEventName, SecureChannel } from '@sidedesk/protocol';
 
 export interface Device {
@@ -31,6 +32,7 @@ export function closeAsUnpaired(channel: SecureChannel): Promise<void> {
 
 export class DeviceConnections {
     private readonly connections = new Set<DeviceConnection>();
+    private readonly broadcastEmitter = new EventEmitter();
 
     addConnection(connection: DeviceConnection): void {
         this.connections.add(connection);
@@ -46,5 +48,11 @@ export class DeviceConnections {
 
     broadcastEvent<Name extends DaemonEventName>(name: Name, body: DaemonEventBody<Name>): void {
         this.connections.forEach((connection) => connection.sendEvent(name, body));
+        this.broadcastEmitter.emit(name, body);
+    }
+
+    /** Lets one feature observe what another tells the devices. */
+    onBroadcast<Name extends DaemonEventName>(name: Name, listener: (body: DaemonEventBody<Name>) => void): void {
+        this.broadcastEmitter.on(name, listener);
     }
 }

@@ -39,6 +39,12 @@ export function MoreScreen(): ReactNode {
                         onPress={() => navigation.navigate('Computers')}
                     />
                     <ListRow
+                        icon="notifications-outline"
+                        title={moreStrings.notifications}
+                        subtitle={moreStrings.notificationsDescription}
+                        onPress={() => navigation.navigate('Notifications')}
+                    />
+                    <ListRow
                         icon="card-outline"
                         title={subscriptionStrings.title}
                         subtitle={subscriptionStrings.planNames[isEntitled ? entitlement.plan : 'free']}

@@ -1,0 +1,3 @@
+export function NotificationNavigation(): null {
+    return null;
+}
