@@ -7,7 +7,7 @@ const MAX_LINE_LENGTH = 1000;
 const TOKEN_TYPES_BY_KIND: Record<SyntaxKind, string[]> = {
     keyword: ['keyword', 'tag', 'selector', 'atrule', 'important', 'property', 'key', 'title'],
     string: ['string', 'char', 'regex', 'attr-value', 'url', 'inserted', 'template-punctuation', 'code-snippet'],
-    comment: ['comment', 'prolog', 'doctype', 'shebang'],
+    comment: ['comment', 'doc-comment', 'prolog', 'doctype', 'shebang'],
     number: ['number', 'boolean', 'constant', 'symbol', 'null'],
     function: ['function', 'function-variable', 'class-name', 'builtin', 'attr-name'],
 };

@@ -1,4 +1,4 @@
-import { type ErrorCode, ProtocolError } from '../errors';
+import { type ErrorCode, ProtocolError, toProtocolError } from '../errors';
 import { pairingErrorCodes } from '../features/pairing';
 
 /** The limit of a Noise message, and so of a WebSocket message. */
