@@ -1,26 +1,23 @@
-import { dirname } from 'node:path';
 import type { DaemonContext } from '../daemonContext';
-import { executeFile } from '../system/executeFile';
+import { mapConcurrently } from '../git/batches';
+import { findWorkingTrees } from '../git/repository/findWorkingTrees';
+import { getGitEnvironment } from '../git/repository/gitEnvironment';
+import { runGit } from '../git/repository/runGit';
 import { type ConnectionSettings, isValidProject } from './connectionSettings';
 
+const GIT_CONCURRENCY = 4;
 /** `git@host:path`, which git reads as `ssh://git@host/path`. */
 const SCP_ADDRESS_PATTERN = /^([^/:]+):(?!\/\/)\/?/;
 
 /** The remote URLs of the repositories in the shared directories. */
 export async function listRemoteUrls({ sharedDirectories, loginShell }: DaemonContext): Promise<string[]> {
-    const { glob } = await import('tinyglobby');
-    const env = await loginShell.getEnvironment();
-    const urls: string[] = [];
-    for (const { path } of sharedDirectories.listDirectories()) {
-        const options = { cwd: path, onlyFiles: false, expandDirectories: false, absolute: true };
-        for (const gitPath of await glob(['.git', '*/.git', '*/*/.git'], options)) {
-            const { stdout } = await executeFile('git', ['remote', '--verbose'], { cwd: dirname(gitPath), env }).catch(
-                () => ({ stdout: '' }),
-            );
-            urls.push(...(stdout.match(/(?<=\t)\S+/g) ?? []));
-        }
-    }
-    return urls;
+    const environment = await getGitEnvironment(loginShell);
+    const { paths } = await findWorkingTrees(sharedDirectories.listDirectories().map(({ path }) => path));
+    const outputs = await mapConcurrently(paths, GIT_CONCURRENCY, (workingDirectory) =>
+        // A damaged repository must not hide the projects of the others.
+        runGit({ workingDirectory, environment }, ['remote', '--verbose']).catch(() => ''),
+    );
+    return outputs.flatMap((output) => output.toString().match(/(?<=\t)\S+/g) ?? []);
 }
 
 /** The project that `remoteUrl` names, if it is on the connection's host. A remote never decides where a token goes. */
