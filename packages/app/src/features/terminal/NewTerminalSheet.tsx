@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AppText } from '@/components/AppText';
+import { Footnote } from '@/components/Footnote';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
@@ -50,9 +50,7 @@ export function NewTerminalSheet({ isOpen, onClose, onSelect }: NewTerminalSheet
                     )
                 }
             </QueryContent>
-            <AppText variant="metadata" color="tertiaryText">
-                {terminalStrings.notConfined}
-            </AppText>
+            <Footnote text={terminalStrings.notConfined} />
         </Sheet>
     );
 }
