@@ -83,6 +83,8 @@ export const diffStrings = {
     formatRenamedFrom: (path: string): string => `Renamed from ${path}`,
     formatModeChange: (oldMode: string, newMode: string): string => `Mode changed from ${oldMode} to ${newMode}`,
     conflictNotice: 'Compared with your side of the conflict. Edit the file, then mark it resolved.',
+    conflictWithoutLinesNotice:
+        'One side may have deleted or replaced this file. Marking it resolved keeps what is on your computer now.',
     contentTitles: {
         text: 'No changed lines',
         binary: 'Binary file',
@@ -92,7 +94,7 @@ export const diffStrings = {
         submodule: 'Submodule',
     } satisfies Record<GitDiff['contentKind'], string>,
     contentDescriptions: {
-        text: 'This change adds and removes no text.',
+        text: 'There is no added or removed text to show.',
         binary: 'Git does not compare this file line by line.',
         tooLarge: `Files over ${MAX_DIFF_FILE_MIB} MB or 250,000 lines are staged whole.`,
         filtered: 'A filter such as Git LFS converts this file, so it is staged whole.',

@@ -10,7 +10,7 @@ import { TONES_BY_STATUS } from '../statusTones';
 
 function listNotes({ status, renamedFrom, modeChange, contentKind, rowCount }: GitDiff): string[] {
     return [
-        status === 'conflicted' && diffStrings.conflictNotice,
+        status === 'conflicted' && (rowCount > 0 ? diffStrings.conflictNotice : diffStrings.conflictWithoutLinesNotice),
         renamedFrom !== undefined && diffStrings.formatRenamedFrom(renamedFrom),
         modeChange !== undefined && diffStrings.formatModeChange(modeChange.oldMode, modeChange.newMode),
         contentKind !== 'text' && rowCount > 0 && diffStrings.contentDescriptions[contentKind],

@@ -13,11 +13,13 @@ export function StagingActions(props: DiffStagingOptions): ReactNode {
     const { moveFile, moveLines, isMovingFile, isMovingLines, error } = useDiffStaging(props);
     const isOffline = useIsOffline();
     const selectedCount = selection.selectedIndexes.size;
-    const notice = selection.isOutdated ? (
-        <Banner tone="information" message={diffStrings.selectionCleared} />
-    ) : (
-        <GitErrorBanner error={error} />
-    );
+    // Staging itself changes the diff, and the reloaded diff can arrive before the reply.
+    const notice =
+        selection.isOutdated && !isMovingLines ? (
+            <Banner tone="information" message={diffStrings.selectionCleared} />
+        ) : (
+            <GitErrorBanner error={error} />
+        );
 
     return (
         <ActionBar notice={notice}>
