@@ -2,9 +2,9 @@ import { MAX_COMMIT_MESSAGE_LENGTH, type RepositoryStatus } from '@sidedesk/prot
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
 import { ListGroup } from '@/components/ListGroup';
 import { ScrollContent } from '@/components/ScrollContent';
 import { TextField } from '@/components/TextField';
@@ -31,9 +31,7 @@ function StagedFiles({ status: { rootPath, staged } }: { status: RepositoryStatu
                 ))}
             </ListGroup>
             {staged.totalCount > MAX_LISTED_FILE_COUNT && (
-                <AppText color="tertiaryText" isCentered>
-                    {commitStrings.formatMoreFiles(staged.totalCount - MAX_LISTED_FILE_COUNT)}
-                </AppText>
+                <Footnote text={commitStrings.formatMoreFiles(staged.totalCount - MAX_LISTED_FILE_COUNT)} />
             )}
         </>
     );

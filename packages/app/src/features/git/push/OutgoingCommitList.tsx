@@ -3,10 +3,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { GitPushResult } from '@sidedesk/protocol';
 import type { ReactNode } from 'react';
 import { AgeText } from '@/components/AgeText';
-import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { CardSegment } from '@/components/CardSegment';
 import { EmptyState } from '@/components/EmptyState';
+import { Footnote } from '@/components/Footnote';
 import { ListRow } from '@/components/ListRow';
 import { SectionCaption } from '@/components/SectionCaption';
 import { pushStrings } from '@/strings/git';
@@ -78,11 +78,7 @@ export function OutgoingCommitList({ repositoryPath, preview, push }: OutgoingCo
                 </ListHeader>
             }
             ListFooterComponent={
-                olderCommitCount > 0 ? (
-                    <AppText color="tertiaryText" isCentered>
-                        {pushStrings.formatOlderCommits(olderCommitCount)}
-                    </AppText>
-                ) : null
+                olderCommitCount > 0 ? <Footnote text={pushStrings.formatOlderCommits(olderCommitCount)} /> : null
             }
             maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             contentContainerStyle={LIST_CONTENT_STYLE}
