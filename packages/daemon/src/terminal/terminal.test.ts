@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { encodeArrow, encodePaste, readRangeText } from '@sidedesk/client/terminal';
-import { attachTerminal, openShell } from '@sidedesk/client/terminal/testing';
+import { attachTerminal, openShell } from '@sidedesk/harness/TestTerminal';
 import { connectClient, createClient, startPairedDaemon, waitForEvent } from '@sidedesk/harness/testClient';
 import { completePairing } from '@sidedesk/harness/testPairing';
 import { startSession } from '@sidedesk/harness/TestSession';

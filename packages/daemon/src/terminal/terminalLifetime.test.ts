@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { attachTerminal, openShell, TEST_TERMINAL_SIZE } from '@sidedesk/client/terminal/testing';
+import { attachTerminal, openShell, TEST_TERMINAL_SIZE } from '@sidedesk/harness/TestTerminal';
 import { startDaemonProcess } from '@sidedesk/harness/daemonProcess';
 import { connectClient, createClient, startPairedDaemon, waitForEvent } from '@sidedesk/harness/testClient';
 import { completePairing } from '@sidedesk/harness/testPairing';

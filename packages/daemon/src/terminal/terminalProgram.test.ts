@@ -1,7 +1,7 @@
 import { appendFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { basename, join } from 'node:path';
-import { openShell, openTerminal } from '@sidedesk/client/terminal/testing';
+import { openShell, openTerminal } from '@sidedesk/harness/TestTerminal';
 import { createFakeAgent } from '@sidedesk/fakes/agent/createFakeAgent';
 import { startPairedDaemon } from '@sidedesk/harness/testClient';
 import { createTestHome, writeFileWithParents } from '@sidedesk/harness/testHome';

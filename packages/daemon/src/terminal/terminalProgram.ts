@@ -28,6 +28,11 @@ function createEnvironment(loginEnvironment: NodeJS.ProcessEnv): NodeJS.ProcessE
     };
 }
 
+function listPushArguments(remote: string, refspec: string): string[] {
+    const [localReference, remoteReference] = refspec.split(':');
+    return ['push', ...(localReference === remoteReference ? ['--set-upstream'] : []), '--', remote, refspec];
+}
+
 async function resolveCommand(
     { homeDirectory, loginShell, sharedDirectories }: DaemonContext,
     agentCatalog: AgentCatalog,
@@ -58,7 +63,7 @@ async function resolveCommand(
             return {
                 name: `git ${purpose.type}`,
                 command: GIT_COMMAND,
-                args: purpose.type === 'pull' ? ['pull'] : ['push', '--', purpose.remote, purpose.refspec],
+                args: purpose.type === 'pull' ? ['pull'] : listPushArguments(purpose.remote, purpose.refspec),
                 workingDirectory: await sharedDirectories.resolveSharedDirectory(purpose.repositoryPath),
             };
     }

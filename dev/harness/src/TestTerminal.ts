@@ -1,7 +1,6 @@
+import type { ComputerConnection } from '@sidedesk/client';
+import { listCellTexts, RemoteTerminal } from '@sidedesk/client/terminal';
 import type { TerminalPurpose, TerminalSize } from '@sidedesk/protocol';
-import type { ComputerConnection } from '../ComputerConnection';
-import { listCellTexts } from './cellText';
-import { RemoteTerminal } from './RemoteTerminal';
 
 export const TEST_TERMINAL_SIZE: TerminalSize = { columnCount: 80, rowCount: 40 };
 export const TEST_PROMPT = 'ready>';
