@@ -1,8 +1,22 @@
+import { createRequire } from 'node:module';
 import { expect, type Page } from '@playwright/test';
 import { startPairing } from '@sidedesk/harness/testPairing';
 
+// Playwright loads the app package as CommonJS.
+const { tourHints } = createRequire(import.meta.url)('../../packages/app/src/strings/tours.ts');
+
+/** Runs in every frame of the page. A sandboxed preview frame has no storage. */
+function storeInitialPreferences(values) {
+    if (window === window.top) {
+        localStorage['preferences/preferences'] ??= JSON.stringify({ version: 1, values });
+    }
+}
+
 /** The app in the browser preview. Screens lower in the stack stay in the DOM, so every query takes visible elements only. */
 export class PhonePage {
+    /** Set it to false before the app opens to start as a new user, who is shown the tours. */
+    hasSeenTours = true;
+
     constructor(readonly page: Page) {}
 
     getText(text) {
@@ -26,6 +40,9 @@ export class PhonePage {
     }
 
     async openApp() {
+        if (this.hasSeenTours) {
+            await this.page.addInitScript(storeInitialPreferences, { toursSeen: Object.keys(tourHints) });
+        }
         await this.page.goto(process.env.PREVIEW_URL);
     }
 

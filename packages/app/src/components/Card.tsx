@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { GradientFill } from './GradientFill';
 
 interface CardProps extends ViewProps {
-    /** An amber border, for what needs an answer. */
+    /** An amber border, for the selection and for what needs an answer. */
     isHighlighted?: boolean;
 }
 

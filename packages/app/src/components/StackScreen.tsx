@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
+import { PaneContext } from '@/navigation/paneHooks';
 import { commonStrings } from '@/strings/common';
 import { AppText } from './AppText';
 import { ConnectionBanner } from './ConnectionBanner';
@@ -31,6 +32,7 @@ export function StackScreen({
 }: StackScreenProps): ReactNode {
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
+    const isBesideList = use(PaneContext).kind === 'detail';
     return (
         // The keyboard covers the bottom inset, so that much of its height needs no padding.
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={FILL_STYLE}>
@@ -49,7 +51,7 @@ export function StackScreen({
                     }
                     trailing={headerActions}
                 />
-                {hasConnectionBanner && <ConnectionBanner />}
+                {hasConnectionBanner && !isBesideList && <ConnectionBanner />}
                 {children}
             </View>
         </KeyboardAvoidingView>
@@ -57,5 +59,5 @@ export function StackScreen({
 }
 
 const styles = StyleSheet.create((_theme, { insets }) => ({
-    screen: { flex: 1, paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom },
+    screen: { flex: 1, paddingBottom: insets.bottom },
 }));

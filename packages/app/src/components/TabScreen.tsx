@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ComputerSwitcher } from '@/features/computers/ComputerSwitcher';
+import { TourTarget } from '@/features/tours/TourTarget';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ConnectionSummary } from './ConnectionSummary';
 import { Logo } from './Logo';
@@ -20,7 +21,11 @@ export function TabScreen({ title, headerAction, children }: TabScreenProps): Re
         <View style={styles.screen}>
             <ScreenHeader
                 title={title}
-                subtitle={<ConnectionSummary onPress={() => setIsSwitcherOpen(true)} />}
+                subtitle={
+                    <TourTarget hintId="computerSwitcher">
+                        <ConnectionSummary onPress={() => setIsSwitcherOpen(true)} />
+                    </TourTarget>
+                }
                 leading={<Logo size={26} />}
                 trailing={headerAction}
                 isCentered
@@ -32,6 +37,6 @@ export function TabScreen({ title, headerAction, children }: TabScreenProps): Re
     );
 }
 
-const styles = StyleSheet.create((_theme, { insets }) => ({
-    screen: { flex: 1, paddingLeft: insets.left, paddingRight: insets.right },
-}));
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+});

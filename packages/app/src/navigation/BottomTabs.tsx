@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { GradientFill } from '@/components/GradientFill';
 import { Icon, type IconName } from '@/components/Icon';
+import { useListPaneWidth } from './paneHooks';
 import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
@@ -16,6 +17,9 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 };
 
 export function BottomTabs({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
+    // In a wide window the tabs stay under the list, also when a tab takes the whole width.
+    const listWidth = useListPaneWidth();
+    const maxTabWidth = listWidth && listWidth / state.routes.length;
     return (
         <View role="tablist" style={styles.bar}>
             {state.routes.map((route, index) => {
@@ -27,7 +31,7 @@ export function BottomTabs({ state, descriptors, navigation }: BottomTabBarProps
                         role="tab"
                         aria-selected={isSelected}
                         onPress={() => navigation.navigate(route.name)}
-                        style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+                        style={({ pressed }) => [styles.tab(maxTabWidth), pressed && styles.pressed]}
                     >
                         <View style={styles.pill}>
                             {isSelected && <GradientFill gradient="accent" />}
@@ -61,13 +65,12 @@ export function BottomTabs({ state, descriptors, navigation }: BottomTabBarProps
 const styles = StyleSheet.create((theme, runtime) => ({
     bar: {
         flexDirection: 'row',
-        justifyContent: 'center',
         paddingBottom: runtime.insets.bottom,
         borderTopWidth: 1,
         borderColor: theme.colors.border,
         backgroundColor: theme.colors.bar,
     },
-    tab: { flex: 1, maxWidth: 120, alignItems: 'center', gap: 2, paddingVertical: 6 },
+    tab: (maxWidth?: number) => ({ flex: 1, maxWidth, alignItems: 'center', gap: 2, paddingVertical: 6 }),
     pressed: { opacity: theme.opacity.pressed },
     pill: {
         width: 48,

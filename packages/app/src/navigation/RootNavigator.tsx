@@ -1,6 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { ciScreens } from '@/features/ci/screens';
@@ -13,13 +12,13 @@ import { pairingScreens } from '@/features/pairing/screens';
 import { processScreens } from '@/features/processes/screens';
 import { sessionScreens } from '@/features/sessions/screens';
 import { subscriptionScreens } from '@/features/subscription/screens';
+import { TourProvider } from '@/features/tours/TourProvider';
 import { ComputerContext, useRuntime } from '@/runtime/runtimeHooks';
 import { appTheme } from '@/theme/appTheme';
 import type { StackRoutes } from './routes';
 import type { ScreenTable } from './screenTable';
+import { SplitStack } from './SplitStackNavigator';
 import { TabNavigator } from './TabNavigator';
-
-const Stack = createNativeStackNavigator();
 
 const SCREENS: ScreenTable<StackRoutes> = {
     Tabs: TabNavigator,
@@ -46,14 +45,16 @@ export function RootNavigator(): ReactNode {
         <ComputerContext key={computer?.fingerprint} value={computer}>
             <NavigationContainer theme={NAVIGATION_THEME}>
                 <BottomSheetModalProvider>
-                    <Stack.Navigator
-                        initialRouteName={computer ? 'Tabs' : 'Welcome'}
-                        screenOptions={{ headerShown: false }}
-                    >
-                        {Object.entries(SCREENS).map(([name, component]) => (
-                            <Stack.Screen key={name} name={name} component={component as ComponentType} />
-                        ))}
-                    </Stack.Navigator>
+                    <TourProvider>
+                        <SplitStack.Navigator
+                            initialRouteName={computer ? 'Tabs' : 'Welcome'}
+                            screenOptions={{ headerShown: false }}
+                        >
+                            {Object.entries(SCREENS).map(([name, component]) => (
+                                <SplitStack.Screen key={name} name={name} component={component as ComponentType} />
+                            ))}
+                        </SplitStack.Navigator>
+                    </TourProvider>
                     <NotificationNavigation />
                 </BottomSheetModalProvider>
             </NavigationContainer>

@@ -1,6 +1,13 @@
 import type { DaemonEventBody, DaemonEventName, MethodName, MethodParams, MethodResult } from '@sidedesk/protocol';
 import { hasErrorCode, methods } from '@sidedesk/protocol';
-import { hashKey, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+    hashKey,
+    useMutation,
+    type UseMutationResult,
+    useQuery,
+    useQueryClient,
+    type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useComputer, useConnectionStatus } from './runtimeHooks';
 
@@ -46,6 +53,19 @@ export function useDaemonQuery<Name extends MethodName>(
         initialData: () => (cacheKey ? cache.readValue(cacheKey, methods[name].result) : undefined) as never,
         initialDataUpdatedAt: 0,
     });
+}
+
+/** Returns a function that replaces the result of an offline-cached query, for a result that an event carries. */
+export function useDaemonResultSetter<Name extends MethodName>(
+    name: Name,
+    params: MethodParams<Name>,
+): (result: MethodResult<Name>) => void {
+    const { fingerprint, cache } = useComputer();
+    const queryClient = useQueryClient();
+    return (result) => {
+        queryClient.setQueryData<unknown>([fingerprint, name, params], result);
+        cache.writeSnapshot(hashKey([name, params]), result);
+    };
 }
 
 export function useDaemonMutation<Name extends MethodName>(

@@ -1,6 +1,7 @@
 export const moreStrings = {
     title: 'More',
     toolsCaption: 'On this computer',
+    helpCaption: 'Help',
     notifications: 'Notifications',
     notificationsDescription: 'Questions, failures and finished work',
     processes: 'Processes',

@@ -1,9 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { hasErrorCode, type MethodName, type MethodParams, type MethodResult } from '@sidedesk/protocol';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
-import { useDaemonQuery } from '@/runtime/daemonHooks';
-import { useComputer, useConnectionStatus, useRuntime } from '@/runtime/runtimeHooks';
+import { hasErrorCode, type MethodName } from '@sidedesk/protocol';
+import { useQueryClient } from '@tanstack/react-query';
+import { useComputer } from '@/runtime/runtimeHooks';
 
 export const LIST_POLL_INTERVAL_MS = 10_000;
 export const DETAIL_POLL_INTERVAL_MS = 5000;
@@ -13,23 +10,6 @@ export interface ProviderQuery<Data> {
     error: unknown;
     isFetching: boolean;
     refetch: () => unknown;
-}
-
-/** Polling uses the user's quota at the provider, so it runs only while they can see the screen. */
-export function useCanPoll(): boolean {
-    const { lifecycle } = useRuntime().services;
-    const subscribe = useCallback((onChange: () => void) => lifecycle.onForegroundChange(onChange), [lifecycle]);
-    const isForeground = useSyncExternalStore(subscribe, () => lifecycle.isForeground());
-    const isFocused = useIsFocused();
-    return useConnectionStatus() === 'connected' && isForeground && isFocused;
-}
-
-export function usePolledQuery<Name extends MethodName>(
-    name: Name,
-    params: MethodParams<Name>,
-    refetchIntervalMs: number,
-): UseQueryResult<MethodResult<Name>> {
-    return useDaemonQuery(name, params, { isEnabled: useCanPoll(), isCachedOffline: true, refetchIntervalMs });
 }
 
 /** The last result stays visible while a provider fails, but not after the computer stops sharing the project. */

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionCaption } from '@/components/SectionCaption';
 import { StackScreen } from '@/components/StackScreen';
+import { TourTarget } from '@/features/tours/TourTarget';
 import { formatDate } from '@/formatting/formatDate';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { ComputerContext, useComputerRecord, useRuntime } from '@/runtime/runtimeHooks';
@@ -42,7 +43,9 @@ function ComputerDetails(): ReactNode {
                         subtitle={addresses[0] && formatAddress(addresses[0])}
                         accessory={<ConnectionBadge />}
                     />
-                    <RemoteAccessRow />
+                    <TourTarget hintId="remoteAccess">
+                        <RemoteAccessRow />
+                    </TourTarget>
                 </ListGroup>
                 <SharedDirectoryList />
                 <ListGroup caption={computerStrings.aboutCaption}>

@@ -6,11 +6,14 @@ import { EmptyState } from '@/components/EmptyState';
 import { TabScreen } from '@/components/TabScreen';
 import { NothingSharedState } from '@/features/sharing/NothingSharedState';
 import { useDaemonQuery } from '@/runtime/daemonHooks';
+import { usePolledQuery } from '@/runtime/pollingHooks';
 import { gitStrings } from '@/strings/git';
 import { GitQueryContent } from './GitQueryContent';
 import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from './listProps';
 import { RepositoryCard } from './RepositoryCard';
-import { useRepositories } from './useRepositories';
+
+/** Only an open repository is watched, so the list is polled. */
+const REFETCH_INTERVAL_MS = 15_000;
 
 function NoRepositoryState({ searchAction }: { searchAction: ButtonAction }): ReactNode {
     const { data } = useDaemonQuery('share.list', {}, { isCachedOffline: true });
@@ -28,7 +31,7 @@ function NoRepositoryState({ searchAction }: { searchAction: ButtonAction }): Re
 }
 
 export function GitScreen(): ReactNode {
-    const query = useRepositories();
+    const query = usePolledQuery('git.repositories', {}, REFETCH_INTERVAL_MS);
     const searchAction: ButtonAction = {
         label: gitStrings.searchAgain,
         isPending: query.isFetching,

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { DirectoryHeader } from '@/features/sessions/DirectoryHeader';
+import { useDetailRoute } from '@/navigation/paneHooks';
 import { gitStrings } from '@/strings/git';
 import { CommitDistance } from './CommitDistance';
 import { formatBranchName } from './gitNames';
@@ -14,13 +15,15 @@ import { formatBranchName } from './gitNames';
 export function RepositoryCard({ repository }: { repository: RepositorySummary }): ReactNode {
     const navigation = useNavigation();
     const { path, branch, changedFileCount } = repository;
+    const isSelected = useDetailRoute('Repository')?.params.repositoryPath === path;
     return (
         <Pressable
             role="button"
+            aria-selected={isSelected}
             onPress={() => navigation.navigate('Repository', { repositoryPath: path })}
             style={({ pressed }) => [styles.container, pressed && styles.pressed]}
         >
-            <Card>
+            <Card isHighlighted={isSelected}>
                 <DirectoryHeader path={path} branch={branch && formatBranchName(branch)} />
                 <View style={styles.state}>
                     {branch ? (

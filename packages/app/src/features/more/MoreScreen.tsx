@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { ScrollContent } from '@/components/ScrollContent';
 import { TabScreen } from '@/components/TabScreen';
+import { RepeatToursRow } from '@/features/tours/RepeatToursRow';
 import { useAccountState, useRuntime } from '@/runtime/runtimeHooks';
 import { computerStrings } from '@/strings/computers';
 import { moreStrings } from '@/strings/more';
@@ -50,6 +51,9 @@ export function MoreScreen(): ReactNode {
                         subtitle={subscriptionStrings.planNames[isEntitled ? entitlement.plan : 'free']}
                         onPress={() => navigation.navigate('Subscription')}
                     />
+                </ListGroup>
+                <ListGroup caption={moreStrings.helpCaption}>
+                    <RepeatToursRow />
                 </ListGroup>
             </ScrollContent>
         </TabScreen>

@@ -45,8 +45,6 @@ const styles = StyleSheet.create((theme, { insets }) => ({
         flex: 1,
         paddingTop: insets.top,
         paddingBottom: insets.bottom,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
     },
     brand: {
         alignItems: 'center',

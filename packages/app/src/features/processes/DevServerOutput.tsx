@@ -4,15 +4,16 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { QueryContent } from '@/components/QueryContent';
 import { SectionCaption } from '@/components/SectionCaption';
+import { usePolledQuery } from '@/runtime/pollingHooks';
 import { processStrings } from '@/strings/processes';
-import { usePolledQuery } from './processHooks';
+import { REFRESH_INTERVAL_MS } from './processHooks';
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.5;
 const END_THRESHOLD_POINTS = 24;
 
 /** Opens at the last line, and follows new output unless the user has scrolled up. */
 export function DevServerOutput({ devServerId }: { devServerId: string }): ReactNode {
-    const outputQuery = usePolledQuery('proc.devServer.output', { devServerId });
+    const outputQuery = usePolledQuery('proc.devServer.output', { devServerId }, REFRESH_INTERVAL_MS);
     const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
     const scrollViewRef = useRef<ScrollView>(null);
     const isAtEndRef = useRef(true);

@@ -7,19 +7,20 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { StackScreen } from '@/components/StackScreen';
 import { abbreviatePath } from '@/formatting/abbreviatePath';
 import type { ScreenProps } from '@/navigation/screenTable';
+import { usePolledQuery } from '@/runtime/pollingHooks';
 import { useComputerRecord } from '@/runtime/runtimeHooks';
 import { processStrings } from '@/strings/processes';
 import { DevServerActions } from './DevServerActions';
 import { DevServerOutput } from './DevServerOutput';
 import { DevServerSummary } from './DevServerSummary';
-import { usePolledQuery } from './processHooks';
+import { REFRESH_INTERVAL_MS } from './processHooks';
 import { RemoveDevServerButton } from './RemoveDevServerButton';
 import type { ProcessRoutes } from './routes';
 
 export function DevServerScreen({ route }: ScreenProps<ProcessRoutes['DevServer']>): ReactNode {
     const { devServerId } = route.params;
     const { homeDirectory } = useComputerRecord();
-    const listQuery = usePolledQuery('proc.list', {});
+    const listQuery = usePolledQuery('proc.list', {}, REFRESH_INTERVAL_MS);
     const devServer = listQuery.data?.devServers.find(({ id }) => id === devServerId);
 
     function renderContent(): ReactNode {

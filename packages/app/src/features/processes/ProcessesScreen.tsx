@@ -8,10 +8,12 @@ import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { SearchField } from '@/components/SearchField';
 import { StackScreen } from '@/components/StackScreen';
+import { TourTarget } from '@/features/tours/TourTarget';
+import { usePolledQuery } from '@/runtime/pollingHooks';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { commonStrings } from '@/strings/common';
 import { processStrings } from '@/strings/processes';
-import { usePolledQuery } from './processHooks';
+import { REFRESH_INTERVAL_MS } from './processHooks';
 import { ProcessListView } from './ProcessListView';
 import { StopProcessSheet } from './StopProcessSheet';
 
@@ -25,7 +27,7 @@ interface StopPrompt {
 
 export function ProcessesScreen(): ReactNode {
     const navigation = useNavigation();
-    const listQuery = usePolledQuery('proc.list', {});
+    const listQuery = usePolledQuery('proc.list', {}, REFRESH_INTERVAL_MS);
     const isOffline = useIsOffline();
     const [searchText, setSearchText] = useState('');
     const [prompt, setPrompt] = useState<StopPrompt>();
@@ -42,12 +44,14 @@ export function ProcessesScreen(): ReactNode {
         <StackScreen
             title={processStrings.title}
             headerActions={
-                <IconButton
-                    icon="add"
-                    label={processStrings.addDevServer}
-                    isDisabled={isOffline}
-                    onPress={() => navigation.navigate('AddDevServer')}
-                />
+                <TourTarget hintId="addDevServer">
+                    <IconButton
+                        icon="add"
+                        label={processStrings.addDevServer}
+                        isDisabled={isOffline}
+                        onPress={() => navigation.navigate('AddDevServer')}
+                    />
+                </TourTarget>
             }
         >
             <View style={styles.column}>

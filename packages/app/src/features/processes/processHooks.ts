@@ -1,30 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { MethodName, MethodParams, MethodResult } from '@sidedesk/protocol';
-import { useMutation, type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
-import { useDaemonQuery } from '@/runtime/daemonHooks';
-import { useComputer, useRuntime } from '@/runtime/runtimeHooks';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useComputer } from '@/runtime/runtimeHooks';
 
-const REFRESH_INTERVAL_MS = 2000;
-
-function useIsForeground(): boolean {
-    const { lifecycle } = useRuntime().services;
-    const subscribeToLifecycle = useCallback(
-        (onChange: () => void) => lifecycle.onForegroundChange(onChange),
-        [lifecycle],
-    );
-    return useSyncExternalStore(subscribeToLifecycle, () => lifecycle.isForeground());
-}
-
-/** A cached query that refreshes only while its screen is on top and the app is in the foreground. */
-export function usePolledQuery<Name extends MethodName>(
-    name: Name,
-    params: MethodParams<Name>,
-): UseQueryResult<MethodResult<Name>> {
-    const isForeground = useIsForeground();
-    const isEnabled = useIsFocused() && isForeground;
-    return useDaemonQuery(name, params, { isEnabled, isCachedOffline: true, refetchIntervalMs: REFRESH_INTERVAL_MS });
-}
+export const REFRESH_INTERVAL_MS = 2000;
 
 /** A mutation that stays pending until the process list reflects its result. */
 export function useProcessMutation<Name extends MethodName>(

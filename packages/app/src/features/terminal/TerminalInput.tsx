@@ -1,6 +1,7 @@
 import type { RemoteTerminal } from '@sidedesk/client/terminal';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
+import { TourTarget } from '@/features/tours/TourTarget';
 import { useConnectionStatus } from '@/runtime/runtimeHooks';
 import { terminalStrings } from '@/strings/terminal';
 import { KeyboardField } from './KeyboardField';
@@ -40,7 +41,9 @@ export function TerminalInput({ terminal, keyboard, onInput }: TerminalInputProp
                 ref={fieldRef}
                 onEdit={(edit) => (edit.type === 'paste' ? paste.pasteText(edit.text) : keys.sendText(edit.sequence))}
             />
-            <KeyRow keys={keys} keyboard={keyboard} onPaste={paste.pasteClipboard} isDisabled={!isConnected} />
+            <TourTarget hintId="terminalKeys">
+                <KeyRow keys={keys} keyboard={keyboard} onPaste={paste.pasteClipboard} isDisabled={!isConnected} />
+            </TourTarget>
             <PasteSheet paste={paste} />
         </>
     );

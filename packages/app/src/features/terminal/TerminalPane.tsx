@@ -99,8 +99,6 @@ const styles = StyleSheet.create((theme, { insets }) => ({
         position: 'absolute',
         inset: 0,
         paddingTop: insets.top,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
     },
     viewport: { flex: 1, overflow: 'hidden', paddingTop: GRID_PADDING, paddingLeft: GRID_PADDING },
     jumpButton: {

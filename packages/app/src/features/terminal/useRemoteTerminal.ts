@@ -1,21 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { RemoteTerminal } from '@sidedesk/client/terminal';
 import { MIN_TERMINAL_SIZE, type TerminalSize } from '@sidedesk/protocol';
 import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
-import { useComputer, useIsOffline, useRuntime } from '@/runtime/runtimeHooks';
+import { useIsScreenActive } from '@/runtime/pollingHooks';
+import { useComputer, useIsOffline } from '@/runtime/runtimeHooks';
 import { restoreCachedScreen, writeCachedScreen } from './screenCache';
 
 /** The size changes on every frame of a pinch and of the keyboard's animation. */
 const RESIZE_DELAY_MS = 100;
-
-function useIsForeground(): boolean {
-    const { lifecycle } = useRuntime().services;
-    const subscribeToLifecycle = useCallback(
-        (onChange: () => void) => lifecycle.onForegroundChange(onChange),
-        [lifecycle],
-    );
-    return useSyncExternalStore(subscribeToLifecycle, () => lifecycle.isForeground());
-}
 
 /**
  * Starts from the cached screen, and is attached only while the user can see it. `size` is undefined until the grid has
@@ -29,8 +20,7 @@ export function useRemoteTerminal(terminalId: string, size: TerminalSize | undef
         restoreCachedScreen(cache, newTerminal);
         return newTerminal;
     });
-    const isFocused = useIsFocused();
-    const isVisible = useIsForeground() && isFocused && size !== undefined;
+    const isVisible = useIsScreenActive() && size !== undefined;
     const isOffline = useIsOffline();
     const applySize = useEffectEvent(() => terminal.setSize({ columnCount, rowCount }));
 

@@ -1,20 +1,19 @@
 import type { MethodResult, TerminalSummary } from '@sidedesk/protocol';
-import { hashKey, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useDaemonEvent, useDaemonQuery } from '@/runtime/daemonHooks';
+import { type UseQueryResult } from '@tanstack/react-query';
+import { useDaemonEvent, useDaemonQuery, useDaemonResultSetter } from '@/runtime/daemonHooks';
 import { useComputer } from '@/runtime/runtimeHooks';
 import { deleteCachedScreen } from './screenCache';
 
 /** The computer's terminals, oldest first. */
 export function useTerminalList(): UseQueryResult<MethodResult<'term.list'>> {
-    const { fingerprint, cache } = useComputer();
-    const queryClient = useQueryClient();
+    const { cache } = useComputer();
+    const setList = useDaemonResultSetter('term.list', {});
     const query = useDaemonQuery('term.list', {}, { isCachedOffline: true });
 
     useDaemonEvent('term.update', (list) => {
         const openIds = new Set(list.terminals.map(({ id }) => id));
         query.data?.terminals.filter(({ id }) => !openIds.has(id)).forEach(({ id }) => deleteCachedScreen(cache, id));
-        queryClient.setQueryData([fingerprint, 'term.list', {}], list);
-        cache.writeSnapshot(hashKey(['term.list', {}]), list);
+        setList(list);
     });
     return query;
 }

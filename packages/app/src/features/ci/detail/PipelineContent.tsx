@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '@/components/Banner';
 import { CardSegment } from '@/components/CardSegment';
 import { SectionCaption } from '@/components/SectionCaption';
+import { TourTarget } from '@/features/tours/TourTarget';
 import { ciStrings } from '@/strings/ci';
 import { CardNote } from '../CardNote';
 import { PIPELINE_LIST_PROPS } from '../listProps';
@@ -63,13 +64,20 @@ export function PipelineContent({
                 }
                 renderItem={({ item: job, index }) => (
                     <CardSegment isFirst={index === 0} isLast={index === jobs.length - 1}>
-                        <JobRow
-                            job={job}
-                            onOpenLog={() =>
-                                navigation.navigate('JobLog', { provider, reference, jobId: job.id, jobName: job.name })
-                            }
-                            onRerun={(scope) => openConfirmation({ type: 'rerun', job, scope })}
-                        />
+                        <TourTarget hintId="pipelineJobs">
+                            <JobRow
+                                job={job}
+                                onOpenLog={() =>
+                                    navigation.navigate('JobLog', {
+                                        provider,
+                                        reference,
+                                        jobId: job.id,
+                                        jobName: job.name,
+                                    })
+                                }
+                                onRerun={(scope) => openConfirmation({ type: 'rerun', job, scope })}
+                            />
+                        </TourTarget>
                     </CardSegment>
                 )}
             />

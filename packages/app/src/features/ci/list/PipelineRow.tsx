@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Pipeline } from '@sidedesk/protocol';
+import { hashKey } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AgeText } from '@/components/AgeText';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { useDetailRoute } from '@/navigation/paneHooks';
 import { abbreviateCommit, formatPipelineNumber, joinDetails } from '../ciFormatting';
 import { CiStatusBadge } from '../CiStatusBadge';
 import type { CiRoutes } from '../routes';
@@ -15,11 +17,14 @@ type PipelineRowProps = CiRoutes['ProjectPipelines'] & { pipeline: Pipeline };
 export function PipelineRow({ provider, reference, pipeline }: PipelineRowProps): ReactNode {
     const navigation = useNavigation();
     const { id, name, status, branch, commit, createdAt } = pipeline;
+    const pipelineReference = { ...reference, pipelineId: id };
+    const isSelected = hashKey([useDetailRoute('Pipeline')?.params.reference]) === hashKey([pipelineReference]);
     return (
         <Pressable
             role="button"
-            onPress={() => navigation.navigate('Pipeline', { provider, reference: { ...reference, pipelineId: id } })}
-            style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate('Pipeline', { provider, reference: pipelineReference })}
+            style={({ pressed }) => [styles.row, isSelected && styles.selected, pressed && styles.pressed]}
         >
             <View style={styles.line}>
                 <AppText variant="title" numberOfLines={2} style={styles.name}>
@@ -45,6 +50,7 @@ export function PipelineRow({ provider, reference, pipeline }: PipelineRowProps)
 
 const styles = StyleSheet.create((theme) => ({
     row: { gap: theme.spacing.xs, padding: theme.spacing.md },
+    selected: { backgroundColor: theme.tones.accent.fill },
     pressed: { backgroundColor: theme.colors.pressed },
     line: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
     name: { flex: 1 },

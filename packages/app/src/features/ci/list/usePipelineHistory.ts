@@ -1,8 +1,9 @@
 import type { CiProjectReference, Pipeline } from '@sidedesk/protocol';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useDaemonQuery } from '@/runtime/daemonHooks';
+import { useCanPoll } from '@/runtime/pollingHooks';
 import { useComputer } from '@/runtime/runtimeHooks';
-import { LIST_POLL_INTERVAL_MS, useCanPoll } from '../ciQueries';
+import { LIST_POLL_INTERVAL_MS } from '../ciQueries';
 
 /** A pipeline that starts between two requests moves another one to the next page. */
 function removeDuplicates(pipelines: Pipeline[]): Pipeline[] {

@@ -1,8 +1,8 @@
 import { hasErrorCode, type JobReference } from '@sidedesk/protocol';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useCanPoll } from '@/runtime/pollingHooks';
 import { useComputer } from '@/runtime/runtimeHooks';
-import { useCanPoll } from '../ciQueries';
 import { LogReader, type LogReaderState } from './LogReader';
 
 const LOG_POLL_INTERVAL_MS = 3000;

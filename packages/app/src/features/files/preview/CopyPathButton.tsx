@@ -2,6 +2,7 @@ import { type MutationStatus, useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { TourTarget } from '@/features/tours/TourTarget';
 import { useRuntime } from '@/runtime/runtimeHooks';
 import { fileStrings } from '@/strings/files';
 
@@ -20,5 +21,9 @@ export function CopyPathButton({ path }: { path: string }): ReactNode {
         const timer = status === 'idle' ? undefined : setTimeout(reset, RESULT_DISPLAY_MS);
         return () => clearTimeout(timer);
     }, [status, reset]);
-    return <IconButton {...BUTTONS_BY_STATUS[status]} onPress={mutate} />;
+    return (
+        <TourTarget hintId="copyPath">
+            <IconButton {...BUTTONS_BY_STATUS[status]} onPress={mutate} />
+        </TourTarget>
+    );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SearchField } from '@/components/SearchField';
+import { TourTarget } from '@/features/tours/TourTarget';
 import { fileStrings } from '@/strings/files';
 import { FileSearchResults } from './FileSearchResults';
 import { FileTree } from './FileTree';
@@ -27,7 +28,9 @@ export function FileBrowser({ rootPaths, searchPath, onOpen }: FileBrowserProps)
     return (
         <View style={styles.browser}>
             <View style={styles.search}>
-                <SearchField label={fileStrings.search} text={searchText} onChangeText={setSearchText} />
+                <TourTarget hintId="fileSearch">
+                    <SearchField label={fileStrings.search} text={searchText} onChangeText={setSearchText} />
+                </TourTarget>
             </View>
             {searchText.trim() === '' ? (
                 <FileTree tree={tree} onOpen={openPath} />

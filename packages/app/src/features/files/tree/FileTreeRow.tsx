@@ -3,6 +3,7 @@ import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { abbreviatePath } from '@/formatting/abbreviatePath';
 import { getBaseName } from '@/formatting/getBaseName';
+import { useDetailRoute } from '@/navigation/paneHooks';
 import { useComputerRecord } from '@/runtime/runtimeHooks';
 import { fileStrings } from '@/strings/files';
 import type { TreeRow } from './buildTreeRows';
@@ -19,6 +20,7 @@ interface FileTreeRowProps {
 
 export function FileTreeRow({ row, tree, onOpen }: FileTreeRowProps): ReactNode {
     const { homeDirectory } = useComputerRecord();
+    const isSelected = useDetailRoute('File')?.params.path === row.path;
     const toggleRow = (): void => tree.toggleDirectory(row.path);
     const openRow = (): void => onOpen(row.path);
     switch (row.type) {
@@ -40,7 +42,7 @@ export function FileTreeRow({ row, tree, onOpen }: FileTreeRowProps): ReactNode 
                 ? { isExpanded, onPress: toggleRow, onLongPress: openRow, accessibilityHint: fileStrings.folderHint }
                 : { onPress: openRow };
             return (
-                <IndentedRow {...actionProps} depth={depth} aria-label={entry.name}>
+                <IndentedRow {...actionProps} depth={depth} isSelected={isSelected} aria-label={entry.name}>
                     <EntryLabel entry={entry} isExpanded={isExpanded} />
                 </IndentedRow>
             );

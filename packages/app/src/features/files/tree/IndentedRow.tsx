@@ -14,17 +14,29 @@ interface IndentedRowProps extends Pick<
     depth: number;
     /** Given for a row that can be expanded. */
     isExpanded?: boolean;
+    isSelected?: boolean;
     children: ReactNode;
 }
 
-export function IndentedRow({ depth, isExpanded, children, ...pressableProps }: IndentedRowProps): ReactNode {
+export function IndentedRow({
+    depth,
+    isExpanded,
+    isSelected,
+    children,
+    ...pressableProps
+}: IndentedRowProps): ReactNode {
     const isButton = Boolean(pressableProps.onPress);
     return (
         <Pressable
             {...pressableProps}
             role={isButton ? 'button' : undefined}
+            aria-selected={isSelected}
             aria-expanded={isExpanded}
-            style={({ pressed }) => [styles.row(depth), isButton && pressed && styles.pressed]}
+            style={({ pressed }) => [
+                styles.row(depth),
+                isSelected && styles.selected,
+                isButton && pressed && styles.pressed,
+            ]}
         >
             <View style={styles.chevron}>
                 {isExpanded !== undefined && (
@@ -51,5 +63,6 @@ const styles = StyleSheet.create((theme) => ({
         paddingRight: theme.spacing.md,
     }),
     chevron: { width: CHEVRON_SIZE },
+    selected: { backgroundColor: theme.tones.accent.fill },
     pressed: { backgroundColor: theme.colors.pressed },
 }));

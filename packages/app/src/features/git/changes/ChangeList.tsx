@@ -5,6 +5,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { Button } from '@/components/Button';
 import { ChoiceBar } from '@/components/ChoiceBar';
 import { EmptyState } from '@/components/EmptyState';
+import { TourTarget } from '@/features/tours/TourTarget';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { commitStrings, gitStrings, pushStrings } from '@/strings/git';
 import { ActionBar } from '../ActionBar';
@@ -53,7 +54,9 @@ export function ChangeList({ repositoryPath, status, paging }: ChangeListProps):
                     <ListHeader>
                         <BranchCard repositoryPath={repositoryPath} branch={branch} />
                         <CommitBlockers status={status} />
-                        <ChoiceBar choices={FILTER_CHOICES} selectedValue={filter} onSelect={setFilter} />
+                        <TourTarget hintId="changeFilter">
+                            <ChoiceBar choices={FILTER_CHOICES} selectedValue={filter} onSelect={setFilter} />
+                        </TourTarget>
                     </ListHeader>
                 }
                 ListEmptyComponent={

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { TourTarget } from '@/features/tours/TourTarget';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { diffStrings } from '@/strings/git';
 import { ActionBar } from '../ActionBar';
@@ -22,22 +23,24 @@ export function StagingActions(props: DiffStagingOptions): ReactNode {
         );
 
     return (
-        <ActionBar notice={notice}>
-            <Button
-                variant={diff.canSelectLines ? 'secondary' : 'primary'}
-                label={diff.status === 'conflicted' ? diffStrings.markResolved : diffStrings.moveFile[from]}
-                isPending={isMovingFile}
-                isDisabled={isOffline || isMovingLines}
-                onPress={moveFile}
-            />
-            {diff.canSelectLines && (
+        <TourTarget hintId="diffSelection">
+            <ActionBar notice={notice}>
                 <Button
-                    label={diffStrings.formatMoveLines(from, selectedCount)}
-                    isPending={isMovingLines}
-                    isDisabled={isOffline || isMovingFile || selectedCount === 0}
-                    onPress={moveLines}
+                    variant={diff.canSelectLines ? 'secondary' : 'primary'}
+                    label={diff.status === 'conflicted' ? diffStrings.markResolved : diffStrings.moveFile[from]}
+                    isPending={isMovingFile}
+                    isDisabled={isOffline || isMovingLines}
+                    onPress={moveFile}
                 />
-            )}
-        </ActionBar>
+                {diff.canSelectLines && (
+                    <Button
+                        label={diffStrings.formatMoveLines(from, selectedCount)}
+                        isPending={isMovingLines}
+                        isDisabled={isOffline || isMovingFile || selectedCount === 0}
+                        onPress={moveLines}
+                    />
+                )}
+            </ActionBar>
+        </TourTarget>
     );
 }
