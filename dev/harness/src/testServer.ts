@@ -5,6 +5,7 @@ import { findFreePort, LOOPBACK_HOST } from '@sidedesk/fakes/loopback';
 import type { CaughtMail } from '@sidedesk/fakes/mail/startMailCatcher';
 import { type ServerWithFakesOptions, startServerWithFakes } from '@sidedesk/fakes/network/startServerWithFakes';
 import { DAY_MS } from '@sidedesk/server/durations';
+import type { PushMessage } from '@sidedesk/server/push/pushSender';
 import pino from 'pino';
 import { stopAfterTest } from './cleanups';
 import { createTemporaryDirectory } from './testHome';
@@ -19,6 +20,7 @@ export interface TestServer {
     databasePath: string;
     client: ServerClient;
     mails: CaughtMail[];
+    pushes: PushMessage[];
     logLines: string[];
     getLatestCode: () => string;
     advanceTime: (durationMs: number) => void;
@@ -30,6 +32,7 @@ export async function startTestServer(overrides: Partial<ServerWithFakesOptions>
     const { port = await findFreePort(), databasePath = join(createTemporaryDirectory(), 'server.db') } = overrides;
     const url = `http://${LOOPBACK_HOST}:${port}`;
     const mails: CaughtMail[] = [];
+    const pushes: PushMessage[] = [];
     const logLines: string[] = [];
     let timeOffsetMs = 0;
     const { stop } = stopAfterTest(
@@ -41,6 +44,7 @@ export async function startTestServer(overrides: Partial<ServerWithFakesOptions>
             logger: pino({}, { write: (line) => logLines.push(line) }),
             getTime: () => Date.now() + timeOffsetMs,
             onMail: (mail) => mails.push(mail),
+            onPush: (message) => pushes.push(message),
             ...overrides,
             limits: { accessCheckIntervalMs: ACCESS_CHECK_INTERVAL_MS, ...overrides.limits },
         }),
@@ -51,6 +55,7 @@ export async function startTestServer(overrides: Partial<ServerWithFakesOptions>
         databasePath,
         client: new ServerClient(fetch, url),
         mails,
+        pushes,
         logLines,
         getLatestCode: () => mails.at(-1)?.code ?? '',
         advanceTime: (durationMs) => (timeOffsetMs += durationMs),

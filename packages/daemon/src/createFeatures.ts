@@ -12,6 +12,7 @@ import type { Cleanup, DaemonContext } from './daemonContext';
 import type { DaemonOptions } from './daemonOptions';
 import { createFileFeature } from './files/fileFeature';
 import { createGitFeature } from './git/gitFeature';
+import { createNotificationFeature } from './notifications/notificationFeature';
 import { createProcessFeature } from './processes/processFeature';
 import { createSessionFeature } from './sessions/sessionFeature';
 import { createSharingFeature } from './sharing/sharingFeature';
@@ -33,9 +34,11 @@ export function createFeatures(context: DaemonContext, options: DaemonOptions, c
     const ci = createCiFeature(context);
     const files = createFileFeature(context);
     const git = createGitFeature(context);
+    const notifications = createNotificationFeature(context);
     const processes = createProcessFeature(context);
     const terminal = createTerminalFeature(context, sessions.agentCatalog);
-    cleanups.push(sessions.stop, terminal.stop, processes.stop, git.stop, files.stop, ci.stop);
+    // Notifications stop after the sessions, whose shutdown raises alerts.
+    cleanups.push(notifications.stop, sessions.stop, terminal.stop, processes.stop, git.stop, files.stop, ci.stop);
 
     return {
         getOverview: () => sessions.getOverview(),
@@ -43,6 +46,7 @@ export function createFeatures(context: DaemonContext, options: DaemonOptions, c
             ...ci.requestHandlers,
             ...files.requestHandlers,
             ...git.requestHandlers,
+            ...notifications.requestHandlers,
             ...processes.requestHandlers,
             ...terminal.requestHandlers,
             ...sessions.requestHandlers,
@@ -52,6 +56,7 @@ export function createFeatures(context: DaemonContext, options: DaemonOptions, c
             ...ci.eventHandlers,
             ...files.eventHandlers,
             ...git.eventHandlers,
+            ...notifications.eventHandlers,
             ...processes.eventHandlers,
             ...terminal.eventHandlers,
             ...sessions.eventHandlers,

@@ -8,6 +8,7 @@ export const DEFAULT_LIMITS = {
     maxHandshakes: 32,
     maxFailedHandshakesPerMinute: 30,
     agentIdleTimeoutMs: 15 * 60_000,
+    alertAcknowledgementTimeoutMs: 3000,
     ciRequestTimeoutMs: 20_000,
     gitCommitTimeoutMs: 10 * 60_000,
     gitPushTimeoutMs: 2 * 60_000,

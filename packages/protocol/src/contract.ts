@@ -5,6 +5,12 @@ import { ciDeviceEvents, ciEvents, ciMethods } from './features/ci';
 import { connectionDeviceEvents, connectionEvents, connectionMethods } from './features/connection';
 import { fileDeviceEvents, fileEvents, fileMethods } from './features/files';
 import { gitDeviceEvents, gitEvents, gitMethods } from './features/git';
+import {
+    notificationDeviceEvents,
+    notificationEvents,
+    notificationMethods,
+    pushEndpoints,
+} from './features/notifications';
 import { processDeviceEvents, processEvents, processMethods } from './features/processes';
 import { questionEvents, questionMethods } from './features/questions';
 import { relayMethods } from './features/relay';
@@ -21,6 +27,7 @@ export const methods = {
     ...ciMethods,
     ...fileMethods,
     ...gitMethods,
+    ...notificationMethods,
     ...processMethods,
     ...terminalMethods,
     ...sessionMethods,
@@ -34,6 +41,7 @@ export const daemonEvents = {
     ...ciEvents,
     ...fileEvents,
     ...gitEvents,
+    ...notificationEvents,
     ...processEvents,
     ...terminalEvents,
     ...sessionEvents,
@@ -46,6 +54,7 @@ export const deviceEvents = {
     ...ciDeviceEvents,
     ...fileDeviceEvents,
     ...gitDeviceEvents,
+    ...notificationDeviceEvents,
     ...processDeviceEvents,
     ...terminalDeviceEvents,
     ...sessionDeviceEvents,
@@ -54,6 +63,7 @@ export const deviceEvents = {
 /** The server's HTTP endpoints that clients call, in the shape of Fastify's route options. */
 export const serverEndpoints = {
     ...accountEndpoints,
+    ...pushEndpoints,
 };
 
 export type MethodName = keyof typeof methods;

@@ -5,6 +5,7 @@ import { ciErrorCodes } from './features/ci';
 import { connectionErrorCodes } from './features/connection';
 import { fileErrorCodes } from './features/files';
 import { gitErrorCodes } from './features/git';
+import { notificationErrorCodes } from './features/notifications';
 import { pairingErrorCodes } from './features/pairing';
 import { processErrorCodes } from './features/processes';
 import { questionErrorCodes } from './features/questions';
@@ -16,6 +17,7 @@ export const errorCodeSchema = z.enum([
     ...accountErrorCodes,
     ...agentErrorCodes,
     ...connectionErrorCodes,
+    ...notificationErrorCodes,
     ...pairingErrorCodes,
     ...questionErrorCodes,
     ...ciErrorCodes,

@@ -15,6 +15,7 @@ export * from './errors';
 export * from './features/account';
 export * from './features/agents';
 export * from './features/connection';
+export * from './features/notifications';
 export * from './features/pairing';
 export * from './features/questions';
 export * from './features/relay';

@@ -9,6 +9,7 @@ import { receiptRoutes } from './entitlements/receiptRoutes';
 import { healthRoutes } from './http/healthRoutes';
 import { scheduleTask } from './http/scheduleTask';
 import { sendErrorResponse } from './http/sendErrorResponse';
+import { pushRoutes } from './push/pushRoutes';
 import { relayRoutes } from './relay/relayRoutes';
 import { DEFAULT_LIMITS, type ServerContext, type ServerOptions } from './serverOptions';
 import { createStores } from './storage/createStores';
@@ -42,11 +43,13 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     await server.register(accountRoutes, context);
     await server.register(entitlementRoutes, context);
     await server.register(receiptRoutes, context);
+    await server.register(pushRoutes, context);
     await server.register(relayRoutes, context);
 
     scheduleTask(server, HOUR_MS, () => {
         context.signInCodes.deleteOldCodes();
         context.sessions.deleteExpiredSessions();
+        context.pushRegistrations.deleteExpiredRegistrations();
     });
     return server;
 }

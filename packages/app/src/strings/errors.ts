@@ -3,6 +3,7 @@ import { ciErrorStrings } from './ci';
 import { connectionErrorStrings } from './connection';
 import { fileErrorStrings } from './files';
 import { gitErrorStrings } from './git';
+import { notificationErrorStrings } from './notifications';
 import { pairingErrorStrings } from './pairing';
 import { processErrorStrings } from './processes';
 import { questionErrorStrings } from './questions';
@@ -13,6 +14,7 @@ import { terminalErrorStrings } from './terminal';
 export const errorStrings: Record<ErrorCode, string> = {
     ...accountErrorStrings,
     ...connectionErrorStrings,
+    ...notificationErrorStrings,
     ...pairingErrorStrings,
     ...questionErrorStrings,
     ...ciErrorStrings,

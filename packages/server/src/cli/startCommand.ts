@@ -5,6 +5,7 @@ import pino from 'pino';
 import { createSmtpMailer } from '../auth/smtpMailer';
 import { createServer } from '../createServer';
 import { unavailableReceiptValidator } from '../entitlements/receiptValidator';
+import { unavailablePushSender } from '../push/pushSender';
 import { parseConfiguration, serverConfigurationSchema } from './configuration';
 
 /** After this long, a shutdown stops waiting for unfinished requests. */
@@ -19,6 +20,7 @@ async function startServer(environment: NodeJS.ProcessEnv): Promise<void> {
         trustedProxies: configuration.SIDEDESK_TRUSTED_PROXIES,
         mailer: createSmtpMailer(configuration.SIDEDESK_SMTP_URL, configuration.SIDEDESK_MAIL_FROM),
         receiptValidator: unavailableReceiptValidator,
+        pushSender: unavailablePushSender,
         logger: pino(),
         getTime: Date.now,
     });

@@ -5,9 +5,12 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 const STATUS_CODES: Partial<Record<ErrorCode, number>> = {
     signed_out: 401,
     receipt_in_use: 409,
+    unknown_push_handle: 410,
+    rate_limited: 429,
     sign_in_limit_reached: 429,
     mail_failed: 502,
     billing_unavailable: 503,
+    push_unavailable: 503,
 };
 
 /** Sends every failure as `{ code, message }`. The cause of an unexpected one goes only to the log. */

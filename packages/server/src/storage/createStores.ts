@@ -3,6 +3,7 @@ import { AccountStore } from '../auth/AccountStore';
 import { SessionStore } from '../auth/SessionStore';
 import { SignInCodeStore } from '../auth/SignInCodeStore';
 import { EntitlementStore } from '../entitlements/EntitlementStore';
+import { PushRegistrationStore } from '../push/PushRegistrationStore';
 import { RegistrationStore } from '../relay/RegistrationStore';
 
 export interface Stores {
@@ -11,6 +12,7 @@ export interface Stores {
     sessions: SessionStore;
     entitlements: EntitlementStore;
     registrations: RegistrationStore;
+    pushRegistrations: PushRegistrationStore;
 }
 
 export function createStores(database: Database, getTime: () => number): Stores {
@@ -20,5 +22,6 @@ export function createStores(database: Database, getTime: () => number): Stores 
         sessions: new SessionStore(database, getTime),
         entitlements: new EntitlementStore(database, getTime),
         registrations: new RegistrationStore(database, getTime),
+        pushRegistrations: new PushRegistrationStore(database, getTime),
     };
 }

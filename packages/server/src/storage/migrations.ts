@@ -39,6 +39,13 @@ const INITIAL_TABLES = `
         last_seen_at INTEGER NOT NULL,
         PRIMARY KEY (computer_id, token_hash)
     ) STRICT;
+
+    CREATE TABLE push_registrations (
+        id TEXT PRIMARY KEY,
+        handle_hash TEXT NOT NULL UNIQUE,
+        push_token TEXT NOT NULL,
+        expires_at INTEGER NOT NULL
+    ) STRICT;
 `;
 
 /** `PRAGMA user_version` counts the migrations applied. Append to this list; never edit a released entry. */
