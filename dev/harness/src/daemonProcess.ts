@@ -5,12 +5,14 @@ import { ControlClient } from '@sidedesk/daemon/control/ControlClient';
 import { findFreePort, LOOPBACK_HOST } from '@sidedesk/fakes/loopback';
 import { REPOSITORY_DIRECTORY } from '@sidedesk/stack/stackLayout';
 import { stopAfterTest } from './cleanups';
+import { connectClient, createClient, type PairedDaemon } from './testClient';
 import { TEST_COMPUTER_NAME, type TestDaemon } from './testDaemon';
-import { createTestHome, type TestHome } from './testHome';
+import { createTestHome, installFakeAgentAs, type TestHome } from './testHome';
+import { completePairing } from './testPairing';
 import { waitUntil } from './waitUntil';
 
 /** Written by `npm run build`, which the test and benchmark commands run first. */
-const CLI_BUNDLE_PATH = join(REPOSITORY_DIRECTORY, 'packages/daemon/dist/main.js');
+export const CLI_BUNDLE_PATH: string = join(REPOSITORY_DIRECTORY, 'packages/daemon/dist/main.js');
 
 export interface CliProcess {
     child: ChildProcessWithoutNullStreams;
@@ -20,8 +22,15 @@ export interface CliProcess {
     stop: () => Promise<void>;
 }
 
-export function startCli(home: TestHome, args: string[]): CliProcess {
-    const child = spawn(process.execPath, [CLI_BUNDLE_PATH, ...args], {
+/** A program and its first arguments, which run the CLI bundle. */
+export type NodeCommand = [program: string, ...args: string[]];
+
+/** Runs Node.js with a file size limit of 0. Every write to a file then fails, as on a full disk. */
+export const NODE_ON_FULL_DISK: NodeCommand = ['/bin/sh', '-c', 'ulimit -f 0 && exec "$0" "$@"', process.execPath];
+
+export function startCli(home: TestHome, args: string[], nodeCommand: NodeCommand = [process.execPath]): CliProcess {
+    const [program, ...programArguments] = nodeCommand;
+    const child = spawn(program, [...programArguments, CLI_BUNDLE_PATH, ...args], {
         cwd: home.homeDirectory,
         env: home.environment,
     });
@@ -50,21 +59,46 @@ export interface DaemonProcess extends TestDaemon {
     cli: CliProcess;
 }
 
-/** Runs the built `sidedesk start` as a child process, with the sample repository shared. */
-export async function startDaemonProcess(home = createTestHome(), requestedPort?: number): Promise<DaemonProcess> {
-    const port = requestedPort ?? (await findFreePort());
-    const cli = startCli(home, [
+/** The arguments of a `sidedesk start` that touches neither the network nor the power settings of the machine. */
+export function getStartArguments(port: number): string[] {
+    return [
         'start',
         `--host=${LOOPBACK_HOST}`,
         `--port=${port}`,
         `--name=${TEST_COMPUTER_NAME}`,
         '--no-mdns',
-    ]);
+        '--no-keep-awake',
+    ];
+}
+
+/** Resolves once the daemon accepts connections. */
+export async function waitForDaemonStart(cli: CliProcess): Promise<void> {
     await waitUntil(() => cli.getOutput().includes('\n'));
     if (!cli.getOutput().startsWith('Sidedesk is running')) {
         throw new Error(`The daemon did not start: ${cli.getOutput()}`);
     }
+}
+
+/** Runs the built `sidedesk start` as a child process, with the sample repository shared. */
+export async function startDaemonProcess(
+    home = createTestHome(),
+    requestedPort?: number,
+    nodeCommand?: NodeCommand,
+): Promise<DaemonProcess> {
+    const port = requestedPort ?? (await findFreePort());
+    const cli = startCli(home, getStartArguments(port), nodeCommand);
+    await waitForDaemonStart(cli);
     const control = new ControlClient(home.stateDirectory);
     await control.sendRequest('share.add', { path: home.projectDirectory });
     return { home, address: { host: LOOPBACK_HOST, port }, control, cli, stop: cli.stop };
+}
+
+/** A daemon process with the fake agent installed as `gemini`, and a paired, connected client. */
+export async function startPairedDaemonProcess(
+    nodeCommand?: NodeCommand,
+): Promise<PairedDaemon & { daemon: DaemonProcess }> {
+    const daemon = await startDaemonProcess(createTestHome(), undefined, nodeCommand);
+    installFakeAgentAs(daemon.home, 'gemini');
+    const { keys } = await completePairing(daemon);
+    return { daemon, keys, client: await connectClient(createClient(keys, daemon.address)) };
 }

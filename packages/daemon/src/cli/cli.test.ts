@@ -1,17 +1,14 @@
 import { statSync } from 'node:fs';
+import { join } from 'node:path';
 import { PairingClient } from '@sidedesk/client';
 import { findFreePort } from '@sidedesk/fakes/loopback';
 import { nodeClientEnvironment } from '@sidedesk/fakes/network/nodeClientEnvironment';
-import { runCli, startCli } from '@sidedesk/harness/daemonProcess';
+import { getStartArguments, runCli, startCli } from '@sidedesk/harness/daemonProcess';
 import { startPairedDaemon } from '@sidedesk/harness/testClient';
 import { startTestDaemon } from '@sidedesk/harness/testDaemon';
-import { createTestHome } from '@sidedesk/harness/testHome';
+import { createTestHome, writeFileWithParents } from '@sidedesk/harness/testHome';
 import { waitUntil } from '@sidedesk/harness/waitUntil';
 import { expect, it } from 'vitest';
-
-function getStartArguments(port) {
-    return ['start', '--host=127.0.0.1', `--port=${port}`, '--no-mdns'];
-}
 
 function describeFailure(text) {
     return { exitCode: 1, output: expect.stringContaining(text) };
@@ -24,7 +21,7 @@ it('says how to share and pair on the first start', async () => {
 });
 
 it('says that the daemon is not running', async () => {
-    expect(await runCli(createTestHome(), ['status'])).toEqual(describeFailure('Sidedesk is not running'));
+    expect(await runCli(createTestHome(), ['pair'])).toEqual(describeFailure('Sidedesk is not running'));
 });
 
 it('refuses a second daemon and leaves the first working', async () => {
@@ -40,6 +37,15 @@ it('names a port that is in use', async () => {
     const { port } = (await startTestDaemon()).address;
 
     expect(await runCli(createTestHome(), getStartArguments(port))).toEqual(describeFailure(`Port ${port} is in use`));
+});
+
+it('names a database that is damaged', async () => {
+    const home = createTestHome();
+    writeFileWithParents(join(home.stateDirectory, 'sidedesk.db'), 'This is not a database.');
+
+    const result = await runCli(home, getStartArguments(await findFreePort()));
+
+    expect(result).toEqual(describeFailure('sidedesk.db is damaged'));
 });
 
 it('keeps its keys and control socket in a directory that only the owner can enter', async () => {

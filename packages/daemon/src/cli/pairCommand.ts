@@ -2,10 +2,12 @@ import { styleText } from 'node:util';
 import { Command } from 'commander';
 import type { ControlClient } from '../control/ControlClient';
 import type { PairingFailureCode, PairingProgress } from '../pairing/PairingWindow';
+import { DISK_FULL_MESSAGE } from '../systemErrors';
 import type { CliContext } from './cliContext';
 import { formatAddressList } from './output';
 
 const FAILURE_MESSAGES: Record<PairingFailureCode, string> = {
+    disk_full: DISK_FULL_MESSAGE,
     pairing_attempts_exhausted: 'Pairing failed after five wrong codes. Run "sidedesk pair" for a new code.',
     pairing_cancelled: 'Pairing was cancelled. Nothing was stored.',
     pairing_expired: 'The code expired. Run "sidedesk pair" for a new one.',

@@ -1,13 +1,17 @@
 import { homedir, hostname } from 'node:os';
-import { join } from 'node:path';
-import { DEFAULT_DAEMON_PORT, getErrorMessage, parsePort } from '@sidedesk/protocol';
+import { DEFAULT_DAEMON_PORT, parsePort } from '@sidedesk/protocol';
 import { Command } from 'commander';
-import pino from 'pino';
+import type { Logger } from 'pino';
 import { BUILT_IN_AGENTS } from '../agents/builtInAgents';
-import { createDaemon } from '../createDaemon';
+import { createDaemon, type Daemon } from '../createDaemon';
+import { createLogger } from '../logging/createLogger';
+import { listInhibitorCommands } from '../power/inhibitorCommands';
 import { removeNpmVariables } from '../system/removeNpmVariables';
+import { describeError } from '../systemErrors';
 import { createMdnsAdvertiser } from '../transport/mdnsAdvertiser';
+import { DAEMON_VERSION } from '../version';
 import type { CliContext } from './cliContext';
+import { DaemonShutdown } from './DaemonShutdown';
 import { runFirstStartSetup } from './firstStartSetup';
 import { formatAddressList } from './output';
 
@@ -16,44 +20,54 @@ interface StartOptions {
     port: number;
     name: string;
     mdns: boolean;
+    keepAwake: boolean;
 }
 
-async function startDaemonInForeground(context: CliContext, { host, port, name, mdns }: StartOptions): Promise<void> {
-    const { stateDirectory } = context;
-    const logger = pino(pino.destination({ dest: join(stateDirectory, 'daemon.log'), mkdir: true, mode: 0o600 }));
-    const daemon = await createDaemon({
-        stateDirectory,
-        homeDirectory: homedir(),
-        computerName: name,
-        host,
-        port,
-        environment: removeNpmVariables(context.environment),
-        agents: BUILT_IN_AGENTS,
-        logger,
-        getTime: Date.now,
-        advertiser: mdns ? createMdnsAdvertiser(logger) : undefined,
-    });
-    let shutdown: Promise<void> | undefined;
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-        // Under `npm run`, one Ctrl-C arrives twice: from the terminal and from npm.
-        process.on(signal, () => void (shutdown ??= daemon.stop().then(() => process.exit(0))));
+async function startDaemon(context: CliContext, options: StartOptions, logger: Logger): Promise<Daemon> {
+    try {
+        const daemon = await createDaemon({
+            stateDirectory: context.stateDirectory,
+            homeDirectory: homedir(),
+            computerName: options.name,
+            host: options.host,
+            port: options.port,
+            environment: removeNpmVariables(context.environment),
+            agents: BUILT_IN_AGENTS,
+            logger,
+            getTime: Date.now,
+            advertiser: options.mdns ? createMdnsAdvertiser(logger) : undefined,
+            inhibitorCommands: options.keepAwake ? listInhibitorCommands(process.platform) : undefined,
+        });
+        logger.info({ version: DAEMON_VERSION, pid: process.pid, port: daemon.port }, 'Sidedesk started');
+        return daemon;
+    } catch (error) {
+        logger.fatal({ err: error }, 'Sidedesk could not start');
+        throw error;
     }
+}
 
-    const { addresses } = await context.control.sendRequest('status.get');
-    console.log(`Sidedesk is running as "${name}" at ${formatAddressList(addresses)}. Ctrl-C stops it.`);
-    await runFirstStartSetup(context).catch((error: unknown) => {
-        if (!shutdown) {
-            console.error(getErrorMessage(error));
+async function runDaemonInForeground(context: CliContext, options: StartOptions): Promise<void> {
+    const logger = createLogger(context.log);
+    const shutdown = new DaemonShutdown(await startDaemon(context, options, logger), logger);
+    shutdown.installHandlers();
+    try {
+        const { addresses } = await context.control.sendRequest('status.get');
+        console.log(`Sidedesk is running as "${options.name}" at ${formatAddressList(addresses)}. Ctrl-C stops it.`);
+        await runFirstStartSetup(context, shutdown);
+    } catch (error) {
+        if (!shutdown.signal.aborted) {
+            console.error(describeError(error));
         }
-    });
+    }
 }
 
 export function createStartCommand(context: CliContext): Command {
     return new Command('start')
-        .description('run Sidedesk on this computer until Ctrl-C')
+        .description('run Sidedesk on this computer until Ctrl-C or "sidedesk stop"')
         .option('--port <port>', 'port to listen on', parsePort, DEFAULT_DAEMON_PORT)
         .option('--host <address>', 'listen on one address instead of all')
         .option('--name <name>', 'name shown on your phone', hostname().replace(/\.local$/, ''))
         .option('--no-mdns', 'do not announce this computer on the local network')
-        .action((options: StartOptions) => startDaemonInForeground(context, options));
+        .option('--no-keep-awake', 'let this computer sleep while an agent works')
+        .action((options: StartOptions) => runDaemonInForeground(context, options));
 }

@@ -6,13 +6,17 @@ import type { PairingControlHandlers } from '../pairing/pairingControlHandlers';
 import type { ProcessControlHandlers } from '../processes/processFeature';
 import type { SessionControlHandlers } from '../sessions/sessionFeature';
 import type { SharingControlHandlers } from '../sharing/sharingFeature';
+import type { DaemonControlHandlers } from './daemonControlHandlers';
 import type { StatusControlHandlers } from './statusControlHandlers';
 
 export type FeatureControlHandlers = CiControlHandlers &
     ProcessControlHandlers &
     SessionControlHandlers &
     SharingControlHandlers;
-export type ControlHandlers = FeatureControlHandlers & PairingControlHandlers & StatusControlHandlers;
+export type ControlHandlers = DaemonControlHandlers &
+    FeatureControlHandlers &
+    PairingControlHandlers &
+    StatusControlHandlers;
 export type ControlMethod = keyof ControlHandlers;
 
 export interface ControlRequestLine {

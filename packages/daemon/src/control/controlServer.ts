@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { chmod, rm } from 'node:fs/promises';
 import { createServer, type Socket } from 'node:net';
 import { createInterface } from 'node:readline';
-import { getErrorMessage } from '@sidedesk/protocol';
+import { describeError } from '../systemErrors';
 import type { ControlCall } from './controlCall';
 import {
     type ControlHandlers,
@@ -27,7 +27,7 @@ async function handleControlRequest(line: string, socket: Socket, handlers: Cont
         });
         sendReply({ type: 'result', result });
     } catch (error) {
-        sendReply({ type: 'error', message: getErrorMessage(error) });
+        sendReply({ type: 'error', message: describeError(error) });
     }
     socket.end();
 }

@@ -1,7 +1,9 @@
 import { networkInterfaces } from 'node:os';
 import type { NetworkAddress } from '@sidedesk/protocol';
 import type { DaemonContext } from '../daemonContext';
-import type { RelayLinks, RelayStatus } from '../relay/RelayLinks';
+import type { RelayStatus } from '../relay/RelayLink';
+import type { RelayLinks } from '../relay/RelayLinks';
+import type { Advertiser, AdvertiserState } from '../transport/mdnsAdvertiser';
 import { DAEMON_VERSION } from '../version';
 
 export interface DaemonStatus {
@@ -12,6 +14,7 @@ export interface DaemonStatus {
     stateDirectory: string;
     /** What a user can type on a phone. */
     addresses: NetworkAddress[];
+    advertiserState: AdvertiserState | 'off';
     /** Empty while remote access is off for every device. */
     relays: RelayStatus[];
 }
@@ -25,6 +28,7 @@ interface ListenerDescription {
     fingerprint: string;
     host?: string;
     port: number;
+    advertiser?: Advertiser;
 }
 
 function listLanHosts(): string[] {
@@ -36,7 +40,7 @@ function listLanHosts(): string[] {
 
 export function createStatusControlHandlers(
     { stateDirectory }: DaemonContext,
-    { computerName, fingerprint, host, port }: ListenerDescription,
+    { computerName, fingerprint, host, port, advertiser }: ListenerDescription,
     relayLinks: RelayLinks,
 ): StatusControlHandlers {
     return {
@@ -47,6 +51,7 @@ export function createStatusControlHandlers(
             pid: process.pid,
             stateDirectory,
             addresses: (host ? [host] : listLanHosts()).map((listeningHost) => ({ host: listeningHost, port })),
+            advertiserState: advertiser?.getState() ?? 'off',
             relays: relayLinks.listStatuses(),
         }),
     };

@@ -12,6 +12,7 @@ import {
     sendPairingEvent,
 } from '@sidedesk/protocol';
 import type { DaemonLimits } from '../daemonOptions';
+import { isDiskFullError } from '../systemErrors';
 import type { Device } from '../transport/DeviceConnections';
 import { nodeCrypto } from '../transport/nodeCrypto';
 import { DAEMON_VERSION } from '../version';
@@ -31,7 +32,7 @@ export type PairingProgress =
     | { type: 'failedAttempt'; remoteAddress: string; remainingAttemptCount: number }
     | { type: 'words'; words: string[]; deviceName: string };
 
-export type PairingFailureCode = 'pairing_attempts_exhausted' | 'pairing_cancelled' | 'pairing_expired';
+export type PairingFailureCode = 'disk_full' | 'pairing_attempts_exhausted' | 'pairing_cancelled' | 'pairing_expired';
 export type PairingOutcome = { type: 'paired'; device: Device } | { type: 'failed'; code: PairingFailureCode };
 
 /** One pairing code, from its display until it is used, expires, is cancelled or runs out of attempts. */
@@ -70,7 +71,9 @@ export class PairingWindow {
                 onAttempt: () => (this.attemptCount += 1),
             });
             this.restartExpiryTimer();
-            this.confirmDevice(acceptedChannel).catch(() => this.failPairing('pairing_cancelled'));
+            this.confirmDevice(acceptedChannel).catch((error: unknown) =>
+                this.failPairing(isDiskFullError(error) ? 'disk_full' : 'pairing_cancelled'),
+            );
         } catch (error) {
             if (this.attemptCount > previousAttemptCount) {
                 this.handleFailedAttempt(remoteAddress);

@@ -4,6 +4,7 @@ import {
     createRegistrationPayload,
     decodeRelayMessage,
     encodeRelayMessage,
+    type ErrorCode,
     getBackoffDelayMs,
     getRelayUrl,
     HANDSHAKE_TIMEOUT_MS,
@@ -27,12 +28,20 @@ export interface RelayLinkServices {
     acceptSession: SocketAcceptor;
 }
 
+export interface RelayStatus {
+    serverUrl: string;
+    isConnected: boolean;
+    /** Why the last attempt failed. Undefined during the first attempt and while connected. */
+    failureCode?: ErrorCode;
+}
+
 /** The control socket to one relay, which reconnects until `stop` is called, and a data socket for each device. */
 export class RelayLink {
     private controlSocket?: BinarySocket;
     private readonly dataSockets = new Set<WebSocket>();
     private state: 'connecting' | 'registered' | 'stopped' = 'connecting';
     private failureCount = 0;
+    private failureCode?: ErrorCode;
     private retryTimer?: NodeJS.Timeout;
 
     constructor(
@@ -41,8 +50,8 @@ export class RelayLink {
         private tokenHashes: string[],
     ) {}
 
-    isRegistered(): boolean {
-        return this.state === 'registered';
+    getStatus(): RelayStatus {
+        return { serverUrl: this.serverUrl, isConnected: this.state === 'registered', failureCode: this.failureCode };
     }
 
     start(): void {
@@ -51,7 +60,7 @@ export class RelayLink {
 
     setTokenHashes(tokenHashes: string[]): void {
         this.tokenHashes = tokenHashes;
-        if (this.isRegistered()) {
+        if (this.state === 'registered') {
             this.controlSocket?.sendMessage(encodeRelayMessage('tokens', { tokenHashes }));
         }
     }
@@ -75,6 +84,7 @@ export class RelayLink {
         }
         this.state = 'registered';
         this.failureCount = 0;
+        this.failureCode = undefined;
         this.services.logger.info({ serverUrl: this.serverUrl }, 'Relay connected');
         if (this.tokenHashes !== tokenHashes) {
             // The list changed during the registration.
@@ -115,9 +125,9 @@ export class RelayLink {
         if (this.state === 'stopped') {
             return;
         }
+        this.failureCode = toProtocolError(error).code;
         if (this.failureCount === 0) {
-            const cause = toProtocolError(error).code;
-            this.services.logger.warn({ serverUrl: this.serverUrl, cause }, 'Relay disconnected');
+            this.services.logger.warn({ serverUrl: this.serverUrl, cause: this.failureCode }, 'Relay disconnected');
         }
         this.state = 'connecting';
         // The jitter spreads out the daemons that one server restart disconnected together.

@@ -1,10 +1,5 @@
-import { RelayLink, type RelayLinkServices } from './RelayLink';
+import { RelayLink, type RelayLinkServices, type RelayStatus } from './RelayLink';
 import type { RelayTokenStore } from './RelayTokenStore';
-
-export interface RelayStatus {
-    serverUrl: string;
-    isConnected: boolean;
-}
 
 /** Keeps one link to each server for which a device has a relay token, and none otherwise. */
 export class RelayLinks {
@@ -23,7 +18,7 @@ export class RelayLinks {
     }
 
     listStatuses(): RelayStatus[] {
-        return [...this.linksByServerUrl].map(([serverUrl, link]) => ({ serverUrl, isConnected: link.isRegistered() }));
+        return [...this.linksByServerUrl.values()].map((link) => link.getStatus());
     }
 
     stop(): void {

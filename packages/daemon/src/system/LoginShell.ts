@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
-import { getErrorMessage, ProtocolError } from '@sidedesk/protocol';
+import { hasErrorCode, ProtocolError } from '@sidedesk/protocol';
 import type { Logger } from 'pino';
 import { signalProcess } from './processTree';
 
@@ -11,6 +11,12 @@ const PROBE_SCRIPT = `
     const { SIDEDESK_PROBE_NODE, SIDEDESK_PROBE_SCRIPT, SIDEDESK_PROBE_MARKER, ...environment } = process.env;
     process.stdout.write(SIDEDESK_PROBE_MARKER + JSON.stringify(environment) + SIDEDESK_PROBE_MARKER);
 `;
+
+export interface ShellStatus {
+    path: string;
+    /** After `failed`, programs get the daemon's own environment. */
+    state: 'ready' | 'timeout' | 'failed';
+}
 
 /** The user's shell, and the environment that its startup files produce. */
 export class LoginShell {
@@ -38,8 +44,20 @@ export class LoginShell {
         return this.environmentPromise;
     }
 
+    async getStatus(): Promise<ShellStatus> {
+        const { path } = this;
+        try {
+            const isProbed = (await this.getEnvironment()) !== this.daemonEnvironment;
+            return { path, state: isProbed || process.platform === 'win32' ? 'ready' : 'failed' };
+        } catch (error) {
+            return { path, state: hasErrorCode(error, 'shell_timeout') ? 'timeout' : 'failed' };
+        }
+    }
+
     preloadEnvironment(): void {
-        this.getEnvironment().catch((error: unknown) => this.logger.warn(getErrorMessage(error)));
+        this.getEnvironment().catch((error: unknown) =>
+            this.logger.warn({ err: error, shell: this.path }, 'The login shell did not start'),
+        );
     }
 
     stop(): void {

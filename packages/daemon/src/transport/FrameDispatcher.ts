@@ -12,7 +12,7 @@ import {
     toProtocolError,
 } from '@sidedesk/protocol';
 import type { DaemonContext } from '../daemonContext';
-import { hasSystemErrorCode } from '../systemErrors';
+import { hasSystemErrorCode, isDiskFullError } from '../systemErrors';
 import type { DeviceConnection } from './DeviceConnections';
 import type { EventHandlers, RequestHandlers } from './handlers';
 import { MutationLog } from './MutationLog';
@@ -26,7 +26,7 @@ function getSystemErrorCode(error: unknown): ErrorCode {
     if (hasSystemErrorCode(error, 'EACCES', 'EPERM')) {
         return 'permission_denied';
     }
-    return hasSystemErrorCode(error, 'ENOSPC', 'SQLITE_FULL') ? 'disk_full' : 'internal';
+    return isDiskFullError(error) ? 'disk_full' : 'internal';
 }
 
 /** Validates each frame from a device, calls its handler and sends the reply. */
@@ -65,7 +65,7 @@ export class FrameDispatcher {
             throw new ProtocolError('unknown_method', `The daemon has no method "${name}"`);
         }
         return methods[name].kind === 'mutation'
-            ? this.mutationLog.runOnce(connection.device.id, frame.id, () => this.callHandler(name, frame, connection))
+            ? this.mutationLog.runOnce(connection.device.id, frame, () => this.callHandler(name, frame, connection))
             : this.callHandler(name, frame, connection);
     }
 

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { HANDSHAKE_TIMEOUT_MS, MAX_SOCKET_MESSAGE_BYTES, PAIRING_PATH, SESSION_PATH } from '@sidedesk/protocol';
 import { WebSocketServer } from 'ws';
-import { hasSystemErrorCode } from '../systemErrors';
+import { describeListenError } from './describeListenError';
 import type { HandshakeLimiter, SocketAcceptor } from './HandshakeLimiter';
 
 const MAX_TCP_CONNECTIONS = 256;
@@ -46,10 +46,7 @@ export async function startDeviceListener(options: DeviceListenerOptions): Promi
     try {
         await once(httpServer.listen(options.port, options.host), 'listening');
     } catch (error) {
-        if (hasSystemErrorCode(error, 'EADDRINUSE')) {
-            throw new Error(`Port ${options.port} is in use by another program. Choose another with --port.`);
-        }
-        throw error;
+        throw new Error(describeListenError(error, options.port, options.host), { cause: error });
     }
 
     return {

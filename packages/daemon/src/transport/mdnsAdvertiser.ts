@@ -1,5 +1,5 @@
 import type { CiaoService, Responder } from '@homebridge/ciao';
-import { getErrorMessage, MDNS_SERVICE_TYPE } from '@sidedesk/protocol';
+import { MDNS_SERVICE_TYPE } from '@sidedesk/protocol';
 import type { Logger } from 'pino';
 
 export interface Advertisement {
@@ -9,7 +9,10 @@ export interface Advertisement {
     isPairing: boolean;
 }
 
+export type AdvertiserState = 'starting' | 'announced' | 'failed';
+
 export interface Advertiser {
+    getState(): AdvertiserState;
     /** Starts or updates the announcement, in the background. */
     publishAdvertisement(advertisement: Advertisement): void;
     stop(): Promise<void>;
@@ -18,6 +21,7 @@ export interface Advertiser {
 export function createMdnsAdvertiser(logger: Logger): Advertiser {
     let responder: Responder | undefined;
     let service: CiaoService | undefined;
+    let state: AdvertiserState = 'starting';
     let updateQueue = Promise.resolve();
 
     async function applyAdvertisement({ computerName, port, fingerprint, isPairing }: Advertisement): Promise<void> {
@@ -32,13 +36,18 @@ export function createMdnsAdvertiser(logger: Logger): Advertiser {
         responder = ciao.getResponder();
         service = responder.createService({ name: instanceName, type: MDNS_SERVICE_TYPE, port, txt });
         await service.advertise();
+        state = 'announced';
+    }
+
+    function handleFailure(error: unknown): void {
+        state = 'failed';
+        logger.warn({ err: error }, 'mDNS advertising failed');
     }
 
     return {
+        getState: () => state,
         publishAdvertisement: (advertisement) => {
-            updateQueue = updateQueue
-                .then(() => applyAdvertisement(advertisement))
-                .catch((error: unknown) => logger.warn(`mDNS advertising failed: ${getErrorMessage(error)}`));
+            updateQueue = updateQueue.then(() => applyAdvertisement(advertisement)).catch(handleFailure);
         },
         stop: async () => {
             await updateQueue;

@@ -97,7 +97,7 @@ export async function startTransport(
     return {
         port,
         controlHandlers: {
-            ...createStatusControlHandlers(context, { ...advertisement, host }, relayLinks),
+            ...createStatusControlHandlers(context, { ...advertisement, host, advertiser }, relayLinks),
             ...createPairingControlHandlers(pairing, devices, context.connections),
         },
     };
