@@ -67,3 +67,15 @@ test('keeps the scroll offset of a chat through a reconnection', async ({ phone,
 
     expect(await list.evaluate((element) => element.scrollTop)).toBe(300);
 });
+
+test('keeps a draft through an outage and an app restart', async ({ phone, link }) => {
+    await phone.startFirstSession('/say ready');
+    await phone.getField('Message').fill('half a thought');
+
+    link.closeConnections();
+    await expect(phone.getText('Unreachable')).toBeVisible();
+    await phone.openApp();
+    await phone.tapButton(/^\/say ready/);
+
+    await expect(phone.getField('Message')).toHaveValue('half a thought');
+});

@@ -2,6 +2,10 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readFakeAgentLog } from '@sidedesk/harness/testDaemon';
 import { expect, test } from './support/fixtures';
+import { PhonePage } from './support/PhonePage';
+
+/** What the keyboard leaves of a 360 by 640 screen. */
+const SPACE_ABOVE_KEYBOARD = { width: 360, height: 340 };
 
 test.beforeEach(({ phone, daemon }) => phone.pairWithDaemon(daemon));
 
@@ -57,4 +61,68 @@ test('shows why the agent failed and resends the prompt', async ({ phone, daemon
     await phone.tapButton('Retry');
 
     await expect.poll(() => readFakeAgentLog(daemon.home)).toEqual(['prompt: /quota', 'prompt: /quota']);
+});
+
+test('disables the card on a second device and names the one that answered', async ({ phone, daemon, browser }) => {
+    const secondPhone = new PhonePage(await browser.newPage());
+    await secondPhone.pairWithDaemon(daemon);
+    await phone.startFirstSession('/ask npm install');
+    await expect(secondPhone.getButton('Deny')).toBeEnabled();
+
+    await phone.tapButton('Allow');
+
+    await expect(secondPhone.getText('Answered on Preview phone')).toBeVisible();
+    await expect(secondPhone.getButton('Deny')).toBeDisabled();
+    await secondPhone.page.close();
+});
+
+test('answers the second of two pending questions first', async ({ phone, daemon }) => {
+    await phone.startFirstSession('/ask-twice');
+
+    await phone.tapButton(/^1 of 2/);
+    await phone.tapButton('Deny');
+
+    await expect.poll(() => readFakeAgentLog(daemon.home).slice(1)).toEqual(['deny: npm run lint']);
+});
+
+test('sends a form with several choices and free text only on Submit', async ({ phone, daemon }) => {
+    await phone.startFirstSession('/form');
+    await phone.page.getByRole('radio', { name: 'yarn' }).click();
+    await phone.page.getByRole('checkbox', { name: 'Lint' }).click();
+    await phone.page.getByRole('checkbox', { name: 'Tests' }).click();
+    await phone.getField(/Which checks should run/).fill('Spelling');
+    expect(readFakeAgentLog(daemon.home)).toEqual(['prompt: /form']);
+
+    await phone.tapButton('Submit');
+
+    await expect
+        .poll(() => readFakeAgentLog(daemon.home).at(-1))
+        .toMatch(/Answer: yarn.*Answer: Lint, Tests, Spelling/s);
+});
+
+test('shows all of a long plan above the keyboard, and sends text as a revision request', async ({ phone, daemon }) => {
+    await phone.startFirstSession('/plan 200');
+    await expect(phone.getButton('Allow')).toBeEnabled();
+    await phone.page.setViewportSize(SPACE_ABOVE_KEYBOARD);
+    await phone.getField('Message').fill('skip table 7');
+
+    await phone.getText('Migrate price table 200').scrollIntoViewIfNeeded();
+    await expect(phone.getText('Migrate price table 200')).toBeInViewport();
+    await expect(phone.getButton('Allow')).toBeInViewport({ ratio: 1 });
+    await phone.tapButton('Send');
+
+    await expect
+        .poll(() => readFakeAgentLog(daemon.home).slice(1))
+        .toEqual(['cancelled: Plan', 'prompt: skip table 7']);
+});
+
+test('keeps the buttons of a 40-line command above the keyboard', async ({ phone }) => {
+    await phone.startFirstSession(`/ask ${'echo step\n'.repeat(40)}`);
+
+    await phone.page.setViewportSize(SPACE_ABOVE_KEYBOARD);
+    await phone.getField('Message').fill('wait');
+
+    for (const name of ['Deny', 'Always allow', 'Allow', 'Send']) {
+        await expect(phone.getButton(name)).toBeInViewport({ ratio: 1 });
+    }
 });

@@ -31,6 +31,11 @@ export function createQuestion(overrides = {}) {
     };
 }
 
+export function createParagraph(text) {
+    return { type: 'paragraph', runs: [{ text }] };
+}
+
 export function createMessage(sequence, content = { role: 'agent', text: `Message ${sequence}` }) {
-    return { id: `message-${sequence}`, sessionId: 'session-1', sequence, createdAt: 0, content };
+    const blocks = content.role === 'agent' ? [createParagraph(content.text)] : undefined;
+    return { id: `message-${sequence}`, sessionId: 'session-1', sequence, createdAt: 0, content, blocks };
 }

@@ -2,7 +2,7 @@ import { type ModelApi, writeEventStream, writeJson } from './modelApi';
 
 export const geminiApi: ModelApi = {
     pathPattern: /:(streamG|g)enerateContent/,
-    isConversationRequest: (body) => body.includes('"name":"run_shell_command"'),
+    isConversationRequest: (body) => body.includes('"name":"read_file"'),
     createCommandCall: (command) => ({ toolName: 'run_shell_command', input: { command } }),
     createWriteCall: (filePath, content) => ({ toolName: 'write_file', input: { file_path: filePath, content } }),
     writeReply: (response, reply, { url }) => {

@@ -25,6 +25,16 @@ export const questionStrings = {
     } satisfies Record<RiskReason, string>,
     formatAnsweredOn: (source: AnswerSource, deviceName: string): string =>
         `Answered on ${source === 'watch' || source === 'computer' ? source : deviceName}`,
+    formatPosition: (position: number, count: number): string => `${position} of ${count} ›`,
+    submit: 'Submit',
+    dismiss: 'Dismiss',
+    moreOptions: 'More…',
+    moreOptionsTitle: 'More answers',
+    ownAnswer: 'Your answer',
+    otherAnswer: 'Something else',
+    formatOwnAnswerLabel: (prompt: string): string => `Your own answer to: ${prompt}`,
+    showPlan: 'Show plan',
+    hidePlan: 'Hide plan',
     answeredWithText: 'Replied',
     expired: 'No longer waiting for an answer',
 };

@@ -1,4 +1,5 @@
-import type { AgentSession } from '@sidedesk/protocol';
+import type { AgentFailure, AgentSession } from '@sidedesk/protocol';
+import dayjs from 'dayjs';
 
 export const sessionStrings = {
     tabTitle: 'Agents',
@@ -9,14 +10,40 @@ export const sessionStrings = {
         finished: 'Finished',
         failed: 'Failed',
     } satisfies Record<AgentSession['state'], string>,
+    failureCauses: {
+        signed_out: 'Signed out',
+        quota: 'Usage limit reached',
+        not_installed: 'Not installed',
+        crashed: 'Crashed',
+        daemon_stopped: 'Sidedesk stopped',
+        open_on_computer: 'Open on your computer',
+        other: 'Could not finish',
+    } satisfies Record<AgentFailure['cause'], string>,
+    formatResetTime: (timestamp: number): string => `Resets ${dayjs(timestamp).format('D MMM, HH:mm')}`,
+    startedOnComputer: 'Started on your computer',
+    openOnComputer: 'Open on your computer',
+    search: 'Search sessions',
+    noMatchTitle: 'No matching sessions',
+    noMatchDescription: 'Search by topic, tool, folder or branch.',
+    archivedSessions: 'Archived sessions',
+    noArchivedTitle: 'Nothing archived',
+    noArchivedDescription: 'Archive a session from its options to take it off the Agents tab.',
+    justAnswered: 'Just answered',
     needsAnswer: 'Needs your answer',
     sessions: 'Sessions',
     emptyTitle: 'No sessions yet',
-    emptyDescription: 'Start an agent in one of your shared folders. Its questions appear here.',
+    emptyDescription: 'Start an agent in a shared folder, here or on your computer. Its questions appear here.',
     newSession: 'New session',
     tool: 'Tool',
     chooseTool: 'Choose a tool',
     notInstalled: 'Not installed',
+    opensInTerminal: 'Opens in a terminal',
+    openInTerminal: 'Open in terminal',
+    mode: 'Mode',
+    model: 'Model',
+    modeAndModel: 'Mode and model',
+    agentDefault: "The tool's default",
+    optionsUnknown: 'Choices appear once this tool has run',
     noAgentTitle: 'No coding agent found',
     formatNoAgentDescription: (names: string[]): string =>
         `Install one of these on your computer: ${names.join(', ')}.`,
@@ -27,6 +54,20 @@ export const sessionStrings = {
         `${agentName} runs the hooks and settings in ${path} without asking, and can reach files outside it. ` +
         'Continue only if you trust where this code came from.',
     trustConfirm: 'Trust and start',
+    session: 'Session',
+    sessionOptions: 'Session options',
+    name: 'Name',
+    rename: 'Rename',
+    continueOnComputer: 'Continue on your computer',
+    formatRunIn: (path: string): string => `Run in ${path}`,
+    endBeforeContinuing: 'End the session here first, so that only one place writes to it.',
+    archive: 'Archive',
+    unarchive: 'Unarchive',
+    end: 'End session',
+    stopTitle: 'Stop the work in progress?',
+    formatStopDescription: (agentName: string): string =>
+        `${agentName} and everything it started will stop. You can continue later by sending a message.`,
+    stopConfirm: 'Stop agent',
 };
 
 export const sessionErrorStrings = {

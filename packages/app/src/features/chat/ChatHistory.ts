@@ -2,7 +2,7 @@ import type { ComputerConnection, Unsubscribe } from '@sidedesk/client';
 import { type ChatMessage, type ChatPage, chatPageSchema, hasErrorCode } from '@sidedesk/protocol';
 import { createStore, type StoreApi } from 'zustand';
 import type { ComputerCache } from '@/runtime/ComputerCache';
-import { appendText, mergeSnapshot, upsertMessage } from './chatPages';
+import { applyDelta, mergeSnapshot, upsertMessage } from './chatPages';
 
 const MAX_CACHED_MESSAGE_COUNT = 50;
 
@@ -10,6 +10,8 @@ export interface ChatHistoryState {
     /** Undefined until the cache or the computer has supplied messages. */
     page?: ChatPage;
     loadError?: unknown;
+    /** The computer may still be reading a conversation that was started there. */
+    isSubscribing: boolean;
     isLoadingOlder: boolean;
 }
 
@@ -26,6 +28,7 @@ export class ChatHistory {
         this.cacheKey = `chat/${sessionId}`;
         this.store = createStore<ChatHistoryState>(() => ({
             page: cache.readValue(this.cacheKey, chatPageSchema),
+            isSubscribing: false,
             isLoadingOlder: false,
         }));
     }
@@ -44,7 +47,7 @@ export class ChatHistory {
                 this.updateMessages(message.sessionId, (messages) => upsertMessage(messages, message));
             }),
             connection.onEvent('message.delta', (delta) => {
-                this.updateMessages(delta.sessionId, (messages) => appendText(messages, delta.messageId, delta.text));
+                this.updateMessages(delta.sessionId, (messages) => applyDelta(messages, delta));
             }),
         ];
         if (connection.getStatus() === 'connected') {
@@ -57,10 +60,11 @@ export class ChatHistory {
     }
 
     async requestSnapshot(): Promise<void> {
-        this.store.setState({ loadError: undefined });
+        this.store.setState({ loadError: undefined, isSubscribing: true });
         await this.connection
             .sendRequest('session.subscribe', { sessionId: this.sessionId })
             .catch((error: unknown) => this.handleLoadError(error));
+        this.store.setState({ isSubscribing: false });
     }
 
     async loadOlderMessages(): Promise<void> {

@@ -1,53 +1,51 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
-import { useStore } from 'zustand';
-import { EmptyState } from '@/components/EmptyState';
+import { type AgentSession, isTurnInProgress } from '@sidedesk/protocol';
+import { type ReactNode, useMemo } from 'react';
 import { StackScreen } from '@/components/StackScreen';
-import { QuestionCard } from '@/features/questions/QuestionCard';
+import { SessionQuestions } from '@/features/questions/SessionQuestions';
+import { useSessionQuestions } from '@/features/questions/useSessionQuestions';
 import type { SessionRoutes } from '@/features/sessions/routes';
+import { SessionLoader } from '@/features/sessions/SessionLoader';
+import { SessionOptionsButton } from '@/features/sessions/SessionOptionsButton';
 import { SessionStateBadge } from '@/features/sessions/SessionStateBadge';
 import { getBaseName } from '@/formatting/getBaseName';
 import type { ScreenProps } from '@/navigation/screenTable';
-import { useComputer } from '@/runtime/runtimeHooks';
-import { chatStrings } from '@/strings/chat';
-import { errorStrings } from '@/strings/errors';
-import { ChatComposer } from './ChatComposer';
+import { ChatContext } from './chatContext';
+import { ChatComposer } from './composer/ChatComposer';
 import { MessageList } from './MessageList';
 
-export function ChatScreen({ route }: ScreenProps<SessionRoutes['Chat']>): ReactNode {
-    const { sessionId } = route.params;
-    const { overview } = useComputer();
-    const session = useStore(overview, ({ sessions }) => sessions.find(({ id }) => id === sessionId));
-    const question = useStore(overview, ({ pendingQuestions }) =>
-        pendingQuestions.find((pending) => pending.sessionId === sessionId),
-    );
-
-    if (!session) {
-        return (
-            <StackScreen title={chatStrings.missingSessionTitle}>
-                <EmptyState icon="chatbubbles-outline" title={errorStrings.not_found} />
-            </StackScreen>
-        );
-    }
+function Chat({ session }: { session: AgentSession }): ReactNode {
+    const { id, agentId, workingDirectory } = session;
+    const chat = useMemo(() => ({ agentId, workingDirectory }), [agentId, workingDirectory]);
+    const selection = useSessionQuestions(id);
+    const { displayedQuestion } = selection;
     return (
         <StackScreen
-            key={sessionId}
             title={session.topic}
-            subtitle={`${session.agentName} · ${getBaseName(session.workingDirectory)}`}
-            headerActions={<SessionStateBadge state={session.state} />}
+            subtitle={`${session.agentName} · ${getBaseName(workingDirectory)}`}
+            headerActions={
+                <>
+                    <SessionStateBadge state={session.state} />
+                    <SessionOptionsButton sessionId={id} />
+                </>
+            }
         >
-            <MessageList sessionId={sessionId} />
-            {question && (
-                <View style={styles.question}>
-                    <QuestionCard key={question.id} question={question} />
-                </View>
-            )}
-            <ChatComposer session={session} questionId={question?.id} />
+            <ChatContext value={chat}>
+                <MessageList sessionId={id} isTurnInProgress={isTurnInProgress(session)} />
+                <SessionQuestions {...selection} />
+            </ChatContext>
+            <ChatComposer
+                session={session}
+                question={displayedQuestion?.resolution.state === 'pending' ? displayedQuestion : undefined}
+            />
         </StackScreen>
     );
 }
 
-const styles = StyleSheet.create((theme) => ({
-    question: { flexShrink: 1, paddingHorizontal: theme.spacing.md, paddingTop: theme.spacing.xs },
-}));
+export function ChatScreen({ route }: ScreenProps<SessionRoutes['Chat']>): ReactNode {
+    const { sessionId } = route.params;
+    return (
+        <SessionLoader key={sessionId} sessionId={sessionId}>
+            {(session) => <Chat session={session} />}
+        </SessionLoader>
+    );
+}

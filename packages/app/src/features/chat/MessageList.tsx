@@ -1,71 +1,64 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ChatMessage } from '@sidedesk/protocol';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { type NativeScrollEvent, View } from 'react-native';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { ErrorState } from '@/components/ErrorState';
+import { IconButton } from '@/components/IconButton';
 import { PendingState } from '@/components/PendingState';
 import { Spinner } from '@/components/Spinner';
 import { useComputer } from '@/runtime/runtimeHooks';
+import { chatStrings } from '@/strings/chat';
 import { appTheme } from '@/theme/appTheme';
 import { ChatHistory } from './ChatHistory';
 import { MessageRow } from './MessageRow';
-import type { OutgoingMessage } from './Outbox';
 import { OutgoingRow } from './OutgoingRow';
+import { ToolGroupRow } from './tools/ToolGroupRow';
+import { type ChatRow, useChatRows } from './useChatRows';
+import { useOutputFollowing } from './useOutputFollowing';
 
-type ChatRow = ChatMessage | OutgoingMessage;
-
-/** Within this distance of the end, the list follows new output. */
-const FOLLOW_DISTANCE = 80;
+/** With fewer rows the list may not scroll, and would then never reach its start. */
+const MIN_ROW_COUNT = 20;
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 const LIST_CONTENT_STYLE = { paddingVertical: appTheme.spacing.sm };
 
-function renderRow({ item }: ListRenderItemInfo<ChatRow>): React.JSX.Element {
-    return (
-        <View style={styles.row}>
-            {'content' in item ? <MessageRow message={item} /> : <OutgoingRow message={item} />}
-        </View>
-    );
-}
-
-export function MessageList({ sessionId }: { sessionId: string }): ReactNode {
+export function MessageList({
+    sessionId,
+    isTurnInProgress,
+}: {
+    sessionId: string;
+    isTurnInProgress: boolean;
+}): ReactNode {
     const { connection, cache, outbox } = useComputer();
     const [history] = useState(() => new ChatHistory(sessionId, connection, cache));
     useEffect(() => history.followSession(), [history]);
-    const { page, loadError, isLoadingOlder } = useStore(history.store);
-    const outgoingMessages = useStore(outbox.store, (state) => state.messages);
-
-    const rows = useMemo((): ChatRow[] => {
-        const messages = page?.messages ?? [];
-        const isUnstored = (outgoing: OutgoingMessage): boolean =>
-            outgoing.sessionId === sessionId && !messages.some(({ id }) => id === outgoing.id);
-        return [...messages, ...outgoingMessages.filter(isUnstored)];
-    }, [page, outgoingMessages, sessionId]);
+    const { page, loadError, isSubscribing, isLoadingOlder } = useStore(history.store);
+    const { rows, toggleGroup } = useChatRows(sessionId, page?.messages, isTurnInProgress);
+    useEffect(() => {
+        if (rows.length < MIN_ROW_COUNT) {
+            void history.loadOlderMessages();
+        }
+    }, [history, rows]);
 
     const listRef = useRef<FlashListRef<ChatRow>>(null);
-    const scrollRef = useRef({ isFollowing: true, offset: 0 });
+    const { isFollowing, resumeFollowing, handleScroll, followOutput } = useOutputFollowing(listRef);
+    useEffect(() => outbox.store.subscribe(resumeFollowing), [outbox, resumeFollowing]);
 
-    /** Growing content moves the end away without any scrolling, so only an upward scroll stops following. */
-    function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-        const isNearEnd = contentSize.height - layoutMeasurement.height - contentOffset.y < FOLLOW_DISTANCE;
-        const { isFollowing, offset } = scrollRef.current;
-        scrollRef.current = {
-            isFollowing: isNearEnd || (isFollowing && contentOffset.y >= offset),
-            offset: contentOffset.y,
-        };
-    }
-
-    function followOutput(): void {
-        if (scrollRef.current.isFollowing) {
-            listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-        }
-    }
+    const renderRow = useCallback(
+        ({ item }: ListRenderItemInfo<ChatRow>) => (
+            <View style={styles.row}>
+                {'content' in item && <MessageRow message={item} />}
+                {'callCount' in item && <ToolGroupRow {...item} onToggle={toggleGroup} />}
+                {'isSending' in item && <OutgoingRow message={item} />}
+            </View>
+        ),
+        [toggleGroup],
+    );
 
     if (loadError) {
         return <ErrorState error={loadError} onRetry={() => void history.requestSnapshot()} />;
     }
-    if (!page) {
+    if (!page || (rows.length === 0 && isSubscribing)) {
         return <PendingState />;
     }
     return (
@@ -76,7 +69,7 @@ export function MessageList({ sessionId }: { sessionId: string }): ReactNode {
                 data={rows}
                 renderItem={renderRow}
                 keyExtractor={(row) => row.id}
-                getItemType={(row) => ('content' in row ? row.content.role : 'outgoing')}
+                getItemType={(row) => ('content' in row ? row.content.role : 'other')}
                 maintainVisibleContentPosition={SCROLL_ANCHORING}
                 onStartReached={() => void history.loadOlderMessages()}
                 onScroll={(event) => handleScroll(event.nativeEvent)}
@@ -90,12 +83,26 @@ export function MessageList({ sessionId }: { sessionId: string }): ReactNode {
                     <Spinner />
                 </View>
             )}
+            {!isFollowing && (
+                <View style={styles.latestButton}>
+                    <IconButton icon="arrow-down" label={chatStrings.showLatest} onPress={resumeFollowing} />
+                </View>
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create((theme) => ({
-    list: { flex: 1 },
+    list: { flex: 1, overflow: 'hidden' },
     row: { paddingHorizontal: theme.spacing.lg, paddingVertical: 6 },
     olderSpinner: { position: 'absolute', top: theme.spacing.sm, alignSelf: 'center' },
+    latestButton: {
+        position: 'absolute',
+        right: theme.spacing.lg,
+        bottom: theme.spacing.sm,
+        borderRadius: theme.radii.pill,
+        borderWidth: 1,
+        borderColor: theme.colors.border,
+        backgroundColor: theme.colors.cardHeader,
+    },
 }));

@@ -1,39 +1,45 @@
 import type { ChatMessage } from '@sidedesk/protocol';
 import type { ReactNode } from 'react';
-import { AppText } from '@/components/AppText';
+import { ChatThumbnail } from '@/features/photos/ChatThumbnail';
 import { ResolvedQuestion } from '@/features/questions/ResolvedQuestion';
 import { useComputer } from '@/runtime/runtimeHooks';
 import { chatStrings } from '@/strings/chat';
+import { CopyButton } from './CopyButton';
 import { FailureNotice } from './FailureNotice';
-import { ToolCallCard } from './ToolCallCard';
+import { MarkdownBlocks } from './markdown/MarkdownBlocks';
+import { ToolCallCard } from './tools/ToolCallCard';
 import { UserBubble } from './UserBubble';
 
-export function MessageRow({ message: { id, sessionId, content } }: { message: ChatMessage }): ReactNode {
+export function MessageRow({ message: { id, sessionId, content, blocks = [] } }: { message: ChatMessage }): ReactNode {
     const { outbox } = useComputer();
     switch (content.role) {
         case 'user': {
-            const { text, delivery } = content;
-            if (delivery === 'failed') {
-                return (
-                    <UserBubble
-                        text={text}
-                        statusText={chatStrings.notSent}
-                        onRetry={() => void outbox.retryMessage({ id, sessionId, text })}
-                    />
-                );
-            }
-            return <UserBubble text={text} statusText={delivery === 'queued' ? chatStrings.queued : undefined} />;
+            const { text, images, delivery } = content;
+            const retryMessage = (): void =>
+                void outbox.retryMessage({ id, sessionId, text, imageIds: images?.map((image) => image.id) });
+            return (
+                <UserBubble
+                    text={text}
+                    images={images}
+                    statusText={chatStrings.deliveryStates[delivery]}
+                    onRetry={delivery === 'failed' ? retryMessage : undefined}
+                />
+            );
         }
         case 'agent':
             return (
-                <AppText variant="message" selectable>
-                    {content.text.trim()}
-                </AppText>
+                <>
+                    <MarkdownBlocks key={id} blocks={blocks} variant="message" />
+                    {/* A selection cannot span blocks. */}
+                    {blocks.length > 1 && <CopyButton label={chatStrings.copyMessage} text={content.text.trim()} />}
+                </>
             );
+        case 'image':
+            return <ChatThumbnail image={content.image} />;
         case 'tool':
             return <ToolCallCard key={id} invocation={content} />;
         case 'question':
-            return <ResolvedQuestion question={content.question} />;
+            return <ResolvedQuestion key={id} question={content.question} />;
         case 'failure':
             return <FailureNotice failure={content} />;
     }

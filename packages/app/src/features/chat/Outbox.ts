@@ -11,10 +11,12 @@ const outgoingMessageSchema = z.object({
     id: z.string(),
     sessionId: z.string(),
     text: z.string(),
+    imageIds: z.array(z.string()).optional(),
     isSending: z.boolean(),
     errorText: z.string().optional(),
 });
 export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>;
+type MessageInput = Pick<OutgoingMessage, 'id' | 'sessionId' | 'text' | 'imageIds'>;
 
 /** Text that the user sent and the computer has not stored yet. It survives an app restart. */
 export class Outbox {
@@ -32,13 +34,13 @@ export class Outbox {
         this.store.subscribe(({ messages }) => cache.writeValue(CACHE_KEY, messages));
     }
 
-    /** With `questionId`, the text is the answer to that question. */
-    sendText(sessionId: string, text: string, questionId?: string): Promise<void> {
-        return this.deliverMessage({ id: generateRandomId(this.crypto), sessionId, text }, questionId);
+    /** With `questionId`, the text is the answer to that question. Resolves with whether the computer took it. */
+    sendMessage(message: Omit<MessageInput, 'id'>, questionId?: string): Promise<boolean> {
+        return this.deliverMessage({ ...message, id: generateRandomId(this.crypto) }, questionId);
     }
 
     /** The id is reused, so the daemon ignores the retry if the first attempt did arrive. */
-    retryMessage(message: Pick<OutgoingMessage, 'id' | 'sessionId' | 'text'>): Promise<void> {
+    retryMessage(message: MessageInput): Promise<boolean> {
         return this.deliverMessage(message);
     }
 
@@ -46,16 +48,16 @@ export class Outbox {
         this.store.setState(({ messages }) => ({ messages: messages.filter(({ id }) => id !== messageId) }));
     }
 
-    private async deliverMessage(
-        { id, sessionId, text }: Pick<OutgoingMessage, 'id' | 'sessionId' | 'text'>,
-        questionId?: string,
-    ): Promise<void> {
-        this.saveMessage({ id, sessionId, text, isSending: true });
+    private async deliverMessage(message: MessageInput, questionId?: string): Promise<boolean> {
+        const { id, sessionId, text, imageIds } = message;
+        this.saveMessage({ ...message, isSending: true });
         try {
-            await this.connection.sendRequest('session.send', { sessionId, messageId: id, text, questionId });
+            await this.connection.sendRequest('session.send', { sessionId, messageId: id, text, imageIds, questionId });
             this.discardMessage(id);
+            return true;
         } catch (error) {
-            this.saveMessage({ id, sessionId, text, isSending: false, errorText: describeError(error) });
+            this.saveMessage({ ...message, isSending: false, errorText: describeError(error) });
+            return false;
         }
     }
 

@@ -1,5 +1,5 @@
 import { createMessage } from '@test/sessionFixtures';
-import { appendText, mergeSnapshot, upsertMessage } from './chatPages';
+import { applyDelta, mergeSnapshot, upsertMessage } from './chatPages';
 
 function createPage(sequences) {
     return { messages: sequences.map((sequence) => createMessage(sequence)), hasOlderMessages: true };
@@ -22,5 +22,7 @@ it('moves a message whose sequence changed', () => {
 it('leaves other messages identical when text is appended', () => {
     const { messages } = createPage([1, 2]);
 
-    expect(appendText(messages, 'message-2', '!')[0]).toBe(messages[0]);
+    expect(applyDelta(messages, { messageId: 'message-2', text: '!', firstBlockIndex: 0, blocks: [] })[0]).toBe(
+        messages[0],
+    );
 });

@@ -1,5 +1,5 @@
 /** Changes to a list of messages. Each keeps the identity of unchanged messages, so that their rows do not render again. */
-import type { ChatMessage, ChatPage } from '@sidedesk/protocol';
+import type { ChatMessage, ChatPage, DaemonEventBody } from '@sidedesk/protocol';
 
 export function upsertMessage(messages: ChatMessage[], message: ChatMessage): ChatMessage[] {
     const isOlderThanLoaded = message.sequence < (messages[0]?.sequence ?? 0);
@@ -11,12 +11,18 @@ export function upsertMessage(messages: ChatMessage[], message: ChatMessage): Ch
     );
 }
 
-export function appendText(messages: ChatMessage[], messageId: string, text: string): ChatMessage[] {
-    return messages.map((message) =>
-        message.id === messageId && message.content.role === 'agent'
-            ? { ...message, content: { ...message.content, text: message.content.text + text } }
-            : message,
-    );
+export function applyDelta(messages: ChatMessage[], delta: DaemonEventBody<'message.delta'>): ChatMessage[] {
+    return messages.map((message) => {
+        const { id, content, blocks = [] } = message;
+        if (id !== delta.messageId || content.role !== 'agent') {
+            return message;
+        }
+        return {
+            ...message,
+            content: { ...content, text: content.text + delta.text },
+            blocks: [...blocks.slice(0, delta.firstBlockIndex), ...delta.blocks],
+        };
+    });
 }
 
 function canStillChange({ content }: ChatMessage): boolean {

@@ -1,19 +1,20 @@
-import type { Question } from '@sidedesk/protocol';
+import { isFormComplete, type Question } from '@sidedesk/protocol';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
+import type { ButtonAction } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CodeBox } from '@/components/CodeBox';
-import { abbreviatePath } from '@/formatting/abbreviatePath';
-import { revealHiddenCharacters } from '@/formatting/revealHiddenCharacters';
-import { useDaemonMutation } from '@/runtime/daemonHooks';
-import { useComputerRecord, useIsOffline } from '@/runtime/runtimeHooks';
+import { useIsOffline } from '@/runtime/runtimeHooks';
 import { describeError } from '@/strings/errors';
 import { questionStrings } from '@/strings/questions';
+import { DismissButton } from './DismissButton';
 import { OptionButtons } from './OptionButtons';
+import { QuestionContent } from './QuestionContent';
 import { RiskBadge } from './RiskBadge';
+import { useAnswering } from './useAnswering';
+import { useFormValues } from './useFormValues';
 
 /** A card that has just appeared or moved ignores taps, which were aimed at whatever was there before. */
 const ACTIVATION_DELAY_MS = 500;
@@ -21,53 +22,71 @@ const ACTIVATION_DELAY_MS = 500;
 interface QuestionCardProps {
     question: Question;
     header?: ReactNode;
+    /** A button beside the risk. */
+    accessory?: ReactNode;
     /** The card's position in a list of questions. */
     index?: number;
 }
 
-/** A pending question. Render it with `key={question.id}`. */
-export function QuestionCard({ question, header, index = 0 }: QuestionCardProps): ReactNode {
-    const { homeDirectory } = useComputerRecord();
+/** A question that is pending, or was just answered elsewhere. Render it with `key={question.id}`. */
+export function QuestionCard({ question, header, accessory, index = 0 }: QuestionCardProps): ReactNode {
+    const { resolution } = question;
+    const isAnswered = resolution.state === 'answered';
     const isOffline = useIsOffline();
-    const answering = useDaemonMutation('answer');
-    const pendingAnswer = answering.isPending ? answering.variables.answer : undefined;
+    const [values, setValues] = useFormValues(question);
+    const answering = useAnswering(question.id);
+    const pendingAnswer = answering.isPending ? answering.variables : undefined;
 
     const [activeIndex, setActiveIndex] = useState<number>();
     useEffect(() => {
         const timer = setTimeout(() => setActiveIndex(index), ACTIVATION_DELAY_MS);
         return () => clearTimeout(timer);
     }, [index]);
+    const isDisabled = isAnswered || isOffline || answering.isPending || activeIndex !== index;
+
+    const submitAction: ButtonAction | undefined =
+        question.kind === 'choice'
+            ? {
+                  label: questionStrings.submit,
+                  isPending: pendingAnswer?.type === 'form',
+                  isDisabled: isDisabled || !isFormComplete(question.fields, values),
+                  onPress: () => answering.mutate({ type: 'form', values }),
+              }
+            : undefined;
 
     return (
-        <Card isHighlighted style={styles.card} testID="question-card">
+        <Card isHighlighted={!isAnswered} style={styles.card} testID="question-card">
             {header}
             <View style={styles.body}>
                 <View style={styles.risk}>
                     <RiskBadge level={question.risk.level} />
-                    <AppText color="secondaryText" style={styles.reason}>
-                        {questionStrings.riskReasons[question.risk.reason]}
+                    <AppText
+                        variant={isAnswered ? 'control' : 'body'}
+                        color="secondaryText"
+                        aria-live="polite"
+                        style={styles.reason}
+                    >
+                        {isAnswered
+                            ? questionStrings.formatAnsweredOn(resolution.answeredBy, resolution.deviceName)
+                            : questionStrings.riskReasons[question.risk.reason]}
                     </AppText>
+                    <View style={styles.accessory}>
+                        {isAnswered ? <DismissButton questionId={question.id} /> : accessory}
+                    </View>
                 </View>
-                <CodeBox>
-                    {question.filePath !== undefined && (
-                        <AppText variant="code" color="tertiaryText">
-                            {`${revealHiddenCharacters(abbreviatePath(question.filePath, homeDirectory))}\n`}
-                        </AppText>
-                    )}
-                    {revealHiddenCharacters(question.command)}
-                </CodeBox>
-                {answering.error && <Banner message={describeError(answering.error)} />}
+                <QuestionContent
+                    question={question}
+                    values={values}
+                    isDisabled={isAnswered || answering.isPending}
+                    onChangeValues={setValues}
+                />
+                {answering.error && !isAnswered && <Banner message={describeError(answering.error)} />}
                 <OptionButtons
                     options={question.options}
+                    submitAction={submitAction}
                     pendingOptionId={pendingAnswer?.type === 'option' ? pendingAnswer.optionId : undefined}
-                    isDisabled={isOffline || answering.isPending || activeIndex !== index}
-                    onChoose={(optionId) =>
-                        answering.mutate({
-                            questionId: question.id,
-                            answer: { type: 'option', optionId },
-                            source: 'phone',
-                        })
-                    }
+                    isDisabled={isDisabled}
+                    onChoose={(optionId) => answering.mutate({ type: 'option', optionId })}
                 />
             </View>
         </Card>
@@ -79,4 +98,6 @@ const styles = StyleSheet.create((theme) => ({
     body: { flexShrink: 1, gap: theme.spacing.sm, padding: theme.spacing.md },
     risk: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
     reason: { flex: 1 },
+    // The button keeps its touch target without making the row taller.
+    accessory: { marginVertical: -theme.spacing.md },
 }));

@@ -86,3 +86,33 @@ it('spells out characters that could disguise a command', async () => {
 
     expect(await screen.findByText('ls\\u{202e} fr- mr')).toBeVisible();
 });
+
+it('disables the card of a question that was answered on the watch', async () => {
+    const { daemon } = await openChat({ hello: HELLO });
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Allow' })).toBeEnabled());
+    const resolution = {
+        state: 'answered',
+        answer: { type: 'option', optionId: 'deny' },
+        answeredBy: 'watch',
+        deviceName: 'iPhone',
+    };
+
+    daemon.sendEvent('question', createQuestion({ resolution }));
+
+    expect(await screen.findByText('Answered on watch')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Allow' })).toBeDisabled();
+});
+
+it('offers options with long labels in a sheet', async () => {
+    const longOption = { id: 'project', kind: 'always_allow', label: 'Always Allow in project: touch *' };
+    const question = createQuestion({ options: [...createQuestion().options, longOption] });
+    const { daemon } = await renderPairedApp({
+        hello: { ...HELLO, pendingQuestions: [question] },
+        answer: { question },
+    });
+
+    await pressButton('More…');
+    await pressButton(longOption.label);
+
+    await waitFor(() => expect(daemon.listReceived('answer')).toMatchObject([{ answer: { optionId: 'project' } }]));
+});

@@ -9,7 +9,9 @@ import { SectionCaption } from '@/components/SectionCaption';
 import { QuestionCard } from '@/features/questions/QuestionCard';
 import { getBaseName } from '@/formatting/getBaseName';
 import type { AgentRow } from './buildAgentRows';
+import { describeSessionStatus } from './describeSessionStatus';
 import { DirectoryHeader } from './DirectoryHeader';
+import { SessionOptionsButton } from './SessionOptionsButton';
 import { SessionStateBadge } from './SessionStateBadge';
 
 export function AgentListRow({ row, index }: { row: AgentRow; index: number }): ReactNode {
@@ -44,6 +46,7 @@ export function AgentListRow({ row, index }: { row: AgentRow; index: number }): 
             );
         case 'session': {
             const { id, topic, agentName, state, updatedAt } = row.session;
+            const status = describeSessionStatus(row.session);
             const accessory = (
                 <View style={styles.sessionState}>
                     <SessionStateBadge state={state} />
@@ -52,7 +55,17 @@ export function AgentListRow({ row, index }: { row: AgentRow; index: number }): 
             );
             return (
                 <CardSegment isFirst={false} isLast={row.isLast}>
-                    <ListRow title={topic} subtitle={agentName} accessory={accessory} onPress={() => openChat(id)} />
+                    <View style={styles.session}>
+                        <View style={styles.sessionSummary}>
+                            <ListRow
+                                title={topic}
+                                subtitle={status ? `${agentName} · ${status}` : agentName}
+                                accessory={accessory}
+                                onPress={() => openChat(id)}
+                            />
+                        </View>
+                        <SessionOptionsButton sessionId={id} />
+                    </View>
                 </CardSegment>
             );
         }
@@ -62,5 +75,7 @@ export function AgentListRow({ row, index }: { row: AgentRow; index: number }): 
 const styles = StyleSheet.create((theme) => ({
     question: { paddingBottom: theme.spacing.lg },
     questionHeader: { borderBottomWidth: 1, borderColor: theme.colors.border },
-    sessionState: { alignItems: 'flex-end', gap: 2 },
+    session: { flexDirection: 'row', alignItems: 'center' },
+    sessionSummary: { flex: 1 },
+    sessionState: { alignItems: 'flex-end', gap: 2, marginRight: -theme.spacing.md },
 }));

@@ -1,28 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { Button, type ButtonAction } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { PendingState } from '@/components/PendingState';
 import { TabScreen } from '@/components/TabScreen';
 import { useComputer, useIsOffline } from '@/runtime/runtimeHooks';
 import { sessionStrings } from '@/strings/sessions';
-import { appTheme } from '@/theme/appTheme';
-import { AgentListRow } from './AgentListRow';
-import { buildAgentRows } from './buildAgentRows';
-
-/** The bottom padding lets the last row scroll clear of the floating button. */
-const LIST_CONTENT_STYLE = { padding: appTheme.spacing.lg, paddingBottom: 72 };
-/** A new question must push the rows down, not appear above the visible area. */
-const NO_SCROLL_ANCHORING = { disabled: true };
+import { buildQuestionRows } from './buildAgentRows';
+import { SearchableSessions } from './SearchableSessions';
 
 function AgentList(): ReactNode {
     const navigation = useNavigation();
-    const { isLoaded, sessions, pendingQuestions } = useStore(useComputer().overview);
-    const rows = useMemo(() => buildAgentRows(sessions, pendingQuestions), [sessions, pendingQuestions]);
+    const overview = useStore(useComputer().overview);
+    const questionRows = useMemo(() => buildQuestionRows(overview), [overview]);
     const newSessionAction: ButtonAction = {
         label: sessionStrings.newSession,
         icon: 'add',
@@ -30,43 +22,40 @@ function AgentList(): ReactNode {
         onPress: () => navigation.navigate('NewSession'),
     };
 
-    if (!isLoaded) {
+    if (!overview.isLoaded) {
         return <PendingState />;
     }
-    if (rows.length === 0) {
-        return (
-            <EmptyState
-                icon="chatbubbles-outline"
-                title={sessionStrings.emptyTitle}
-                description={sessionStrings.emptyDescription}
-                action={newSessionAction}
-            />
-        );
-    }
     return (
-        <View style={styles.container}>
-            <FlashList
-                data={rows}
-                renderItem={({ item, index }) => <AgentListRow row={item} index={index} />}
-                keyExtractor={(row) => row.key}
-                getItemType={(row) => row.type}
-                maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-                contentContainerStyle={LIST_CONTENT_STYLE}
-            />
-            {!newSessionAction.isDisabled && <Button {...newSessionAction} style={styles.floatingButton} />}
-        </View>
+        <SearchableSessions
+            isArchived={false}
+            pinnedRows={questionRows}
+            emptyState={
+                <EmptyState
+                    icon="chatbubbles-outline"
+                    title={sessionStrings.emptyTitle}
+                    description={sessionStrings.emptyDescription}
+                    action={newSessionAction}
+                />
+            }
+            floatingButton={!newSessionAction.isDisabled && <Button {...newSessionAction} />}
+        />
     );
 }
 
 export function AgentsScreen(): ReactNode {
+    const navigation = useNavigation();
     return (
-        <TabScreen title={sessionStrings.tabTitle}>
+        <TabScreen
+            title={sessionStrings.tabTitle}
+            headerAction={
+                <IconButton
+                    icon="archive-outline"
+                    label={sessionStrings.archivedSessions}
+                    onPress={() => navigation.navigate('ArchivedSessions')}
+                />
+            }
+        >
             <AgentList />
         </TabScreen>
     );
 }
-
-const styles = StyleSheet.create((theme) => ({
-    container: { flex: 1 },
-    floatingButton: { position: 'absolute', right: theme.spacing.lg, bottom: theme.spacing.lg },
-}));

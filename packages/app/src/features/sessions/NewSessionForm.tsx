@@ -1,18 +1,24 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type AgentSummary, hasErrorCode, type SharedDirectory } from '@sidedesk/protocol';
+import { type AgentSummary, hasErrorCode, type SessionSettings, type SharedDirectory } from '@sidedesk/protocol';
 import { type ReactNode, useState } from 'react';
-import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ScrollContent } from '@/components/ScrollContent';
-import { Composer } from '@/features/chat/Composer';
+import { CommandButton } from '@/features/chat/composer/CommandButton';
+import { Composer } from '@/features/chat/composer/Composer';
+import { AttachPhotoButton } from '@/features/photos/AttachPhotoButton';
+import { usePhotoAttachments } from '@/features/photos/usePhotoAttachments';
 import { DirectoryPicker } from '@/features/sharing/DirectoryPicker';
+import { useOpenTerminal } from '@/features/terminal/useOpenTerminal';
 import { abbreviatePath } from '@/formatting/abbreviatePath';
 import { useDaemonMutation } from '@/runtime/daemonHooks';
-import { useComputerRecord } from '@/runtime/runtimeHooks';
+import { useComputerRecord, useIsOffline } from '@/runtime/runtimeHooks';
 import { useSavedText } from '@/runtime/useSavedText';
 import { describeError } from '@/strings/errors';
 import { sessionStrings } from '@/strings/sessions';
+import { AgentOptionPicker } from './AgentOptionPicker';
 import { AgentPicker } from './AgentPicker';
+import { useAgentOptions } from './useAgentOptions';
 
 interface NewSessionFormProps {
     agents: AgentSummary[];
@@ -24,16 +30,35 @@ interface NewSessionFormProps {
 export function NewSessionForm({ agents, directories, defaultAgent, defaultPath }: NewSessionFormProps): ReactNode {
     const navigation = useNavigation();
     const { homeDirectory } = useComputerRecord();
+    const isOffline = useIsOffline();
+    const openTerminal = useOpenTerminal();
     const [agentId, setAgentId] = useState(defaultAgent.id);
     const [workingDirectory, setWorkingDirectory] = useState(defaultPath);
     const [text, setText] = useSavedText('draft/newSession');
+    const attachments = usePhotoAttachments();
+    const [settings, setSettings] = useState<SessionSettings>({});
     const starting = useDaemonMutation('session.start');
     const agent = agents.find(({ id }) => id === agentId) ?? defaultAgent;
+    const { modes, models, commands } = useAgentOptions(agent.id, workingDirectory);
+    const { modeId = modes[0]?.id, modelId } = settings;
     const needsTrust = hasErrorCode(starting.error, 'directory_not_trusted');
+
+    function selectAgent(newAgentId: string): void {
+        setAgentId(newAgentId);
+        setSettings({});
+    }
 
     function startSession(shouldTrustDirectory: boolean): void {
         starting.mutate(
-            { agentId: agent.id, workingDirectory, text, shouldTrustDirectory },
+            {
+                agentId: agent.id,
+                workingDirectory,
+                modeId,
+                modelId,
+                text,
+                imageIds: attachments.listPhotoIds(),
+                shouldTrustDirectory,
+            },
             {
                 onSuccess: ({ session }) => {
                     setText('');
@@ -46,21 +71,56 @@ export function NewSessionForm({ agents, directories, defaultAgent, defaultPath 
     return (
         <>
             <ScrollContent>
-                {starting.error && !needsTrust && <Banner message={describeError(starting.error)} />}
-                <AgentPicker agents={agents} selectedAgent={agent} onSelect={setAgentId} />
+                <AgentPicker agents={agents} selectedAgent={agent} onSelect={selectAgent} />
                 <DirectoryPicker
                     sharedDirectories={directories}
                     selectedPath={workingDirectory}
                     onSelect={setWorkingDirectory}
                 />
+                {agent.hasChat ? (
+                    <>
+                        <AgentOptionPicker
+                            caption={sessionStrings.model}
+                            icon="hardware-chip-outline"
+                            options={models}
+                            selectedId={modelId}
+                            onSelect={(id) => setSettings({ ...settings, modelId: id })}
+                        />
+                        <AgentOptionPicker
+                            caption={sessionStrings.mode}
+                            icon="shield-outline"
+                            options={modes}
+                            selectedId={modeId}
+                            onSelect={(id) => setSettings({ ...settings, modeId: id })}
+                        />
+                    </>
+                ) : (
+                    <Button
+                        icon="terminal-outline"
+                        label={sessionStrings.openInTerminal}
+                        isDisabled={isOffline}
+                        onPress={() => openTerminal({ type: 'agent', agentId: agent.id, workingDirectory })}
+                    />
+                )}
             </ScrollContent>
-            <Composer
-                text={text}
-                placeholder={sessionStrings.promptPlaceholder}
-                isSending={starting.isPending}
-                onChangeText={setText}
-                onSend={() => startSession(false)}
-            />
+            {agent.hasChat && (
+                <Composer
+                    text={text}
+                    placeholder={sessionStrings.promptPlaceholder}
+                    attachments={attachments}
+                    commands={commands}
+                    errorText={starting.error && !needsTrust ? describeError(starting.error) : undefined}
+                    isSending={starting.isPending}
+                    onChangeText={setText}
+                    onSend={() => startSession(false)}
+                    tools={
+                        <>
+                            <AttachPhotoButton attachments={attachments} />
+                            <CommandButton text={text} commands={commands} onChangeText={setText} />
+                        </>
+                    }
+                />
+            )}
             <ConfirmSheet
                 isOpen={needsTrust}
                 onClose={starting.reset}

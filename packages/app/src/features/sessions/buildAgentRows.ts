@@ -1,5 +1,6 @@
 import type { AgentSession, Question } from '@sidedesk/protocol';
 import { sessionStrings } from '@/strings/sessions';
+import type { SessionOverview } from './sessionOverview';
 
 export type AgentRow = { key: string } & (
     | { type: 'caption'; text: string }
@@ -22,12 +23,23 @@ function addCaption(text: string, rows: AgentRow[]): AgentRow[] {
     return rows.length > 0 ? [{ type: 'caption', key: text, text }, ...rows] : [];
 }
 
-/** Pending questions first, then the sessions of each directory. `sessions` is ordered by most recent activity. */
-export function buildAgentRows(sessions: AgentSession[], pendingQuestions: Question[]): AgentRow[] {
-    const questionRows = pendingQuestions.flatMap((question): AgentRow[] => {
+/** Oldest first, so that a card stays where it is when it is answered elsewhere. */
+export function buildQuestionRows({ sessions, pendingQuestions, answeredQuestions }: SessionOverview): AgentRow[] {
+    const questions = [...answeredQuestions, ...pendingQuestions].sort(
+        (first, second) => first.createdAt - second.createdAt,
+    );
+    const questionRows = questions.flatMap((question): AgentRow[] => {
         const session = sessions.find(({ id }) => id === question.sessionId);
         return session ? [{ type: 'question', key: question.id, question, session }] : [];
     });
+    return addCaption(
+        pendingQuestions.length > 0 ? sessionStrings.needsAnswer : sessionStrings.justAnswered,
+        questionRows,
+    );
+}
+
+/** The sessions of each directory. `sessions` is ordered by most recent activity. */
+export function buildSessionRows(sessions: AgentSession[]): AgentRow[] {
     const sessionRows = [...groupByDirectory(sessions)].flatMap(([path, group]): AgentRow[] => [
         { type: 'directory', key: path, path, branch: group[0]?.branch ?? null },
         ...group.map((session): AgentRow => ({
@@ -37,8 +49,5 @@ export function buildAgentRows(sessions: AgentSession[], pendingQuestions: Quest
             isLast: session === group.at(-1),
         })),
     ]);
-    return [
-        ...addCaption(sessionStrings.needsAnswer, questionRows),
-        ...addCaption(sessionStrings.sessions, sessionRows),
-    ];
+    return addCaption(sessionStrings.sessions, sessionRows);
 }

@@ -9,6 +9,7 @@ import { describe, expect, it } from 'vitest';
 import { BUILT_IN_AGENTS } from '../../agents/builtInAgents';
 
 const COMMAND = 'touch marker.txt';
+const ASKING_ARGUMENTS = { claude: ['--permission-mode=default'], codex: [] };
 const DIALOG_PATTERN = /Do you want to proceed|Would you like to run/;
 
 async function listTopics(client) {
@@ -21,7 +22,7 @@ async function raiseTerminalQuestion(agentId) {
     const setup = await startAgentDaemon(agentId, [{ command: COMMAND }]);
     const session = new TestSession(setup.client);
     await runCli(setup.home, ['hooks', 'enable']);
-    const terminal = startAgentTerminal(setup.home, agentId, ['create the marker']);
+    const terminal = startAgentTerminal(setup.home, agentId, [...ASKING_ARGUMENTS[agentId], 'create the marker']);
     await expect.poll(terminal.readScreen).toMatch(DIALOG_PATTERN);
     await session.adoptSession();
     await session.waitForQuestion();

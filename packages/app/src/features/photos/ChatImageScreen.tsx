@@ -1,0 +1,28 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { QueryContent } from '@/components/QueryContent';
+import { StackScreen } from '@/components/StackScreen';
+import type { SessionRoutes } from '@/features/sessions/routes';
+import type { ScreenProps } from '@/navigation/screenTable';
+import { photoStrings } from '@/strings/chat';
+import { useChatImage } from './useChatImage';
+
+const IMAGE_STYLE = { flex: 1 };
+
+export function ChatImageScreen({ route }: ScreenProps<SessionRoutes['ChatImage']>): ReactNode {
+    return (
+        <StackScreen title={photoStrings.imageTitle}>
+            <QueryContent query={useChatImage(route.params.image)}>
+                {(uri) => (
+                    <Image
+                        source={uri}
+                        alt={photoStrings.imageTitle}
+                        contentFit="contain"
+                        cachePolicy="none"
+                        style={IMAGE_STYLE}
+                    />
+                )}
+            </QueryContent>
+        </StackScreen>
+    );
+}

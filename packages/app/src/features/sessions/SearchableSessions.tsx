@@ -1,0 +1,118 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native-unistyles';
+import { Banner } from '@/components/Banner';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { PendingState } from '@/components/PendingState';
+import { SearchField } from '@/components/SearchField';
+import { Spinner } from '@/components/Spinner';
+import { commonStrings } from '@/strings/common';
+import { describeError } from '@/strings/errors';
+import { sessionStrings } from '@/strings/sessions';
+import { appTheme } from '@/theme/appTheme';
+import { AgentListRow } from './AgentListRow';
+import { type AgentRow, buildSessionRows } from './buildAgentRows';
+import { useFilteredSessions } from './useFilteredSessions';
+
+/** The bottom padding lets the last row scroll clear of the floating button. */
+const LIST_CONTENT_STYLE = { paddingHorizontal: appTheme.spacing.lg, paddingBottom: 72 };
+/** A new question must push the rows down, not appear above the visible area. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface SearchableSessionsProps {
+    isArchived: boolean;
+    /** Shown above the sessions, except during a search. */
+    pinnedRows?: AgentRow[];
+    emptyState: ReactNode;
+    floatingButton?: ReactNode;
+}
+
+function renderRow({ item, index }: ListRenderItemInfo<AgentRow>): React.JSX.Element {
+    return <AgentListRow row={item} index={index} />;
+}
+
+export function SearchableSessions({
+    isArchived,
+    pinnedRows,
+    emptyState,
+    floatingButton,
+}: SearchableSessionsProps): ReactNode {
+    const [typedText, setTypedText] = useState('');
+    const searchText = useDeferredValue(typedText.trim());
+    const { sessions, isLoading, loadError, loadMoreSessions, retryLoading } = useFilteredSessions({
+        searchText,
+        isArchived,
+    });
+    const rows = useMemo(
+        () => [...(pinnedRows && searchText === '' ? pinnedRows : []), ...buildSessionRows(sessions)],
+        [pinnedRows, searchText, sessions],
+    );
+
+    function renderPlaceholder(): ReactNode {
+        if (loadError) {
+            return <ErrorState error={loadError} onRetry={retryLoading} isRetrying={isLoading} />;
+        }
+        if (isLoading) {
+            return <PendingState />;
+        }
+        return searchText === '' ? (
+            emptyState
+        ) : (
+            <EmptyState
+                icon="search-outline"
+                title={sessionStrings.noMatchTitle}
+                description={sessionStrings.noMatchDescription}
+            />
+        );
+    }
+
+    function renderFooter(): React.JSX.Element | null {
+        if (loadError) {
+            return (
+                <Banner
+                    message={describeError(loadError)}
+                    action={{ label: commonStrings.retry, onPress: retryLoading }}
+                />
+            );
+        }
+        return isLoading ? <Spinner /> : null;
+    }
+
+    if (rows.length === 0 && searchText === '') {
+        return renderPlaceholder();
+    }
+    return (
+        <View style={styles.container}>
+            <View style={styles.search}>
+                <SearchField label={sessionStrings.search} text={typedText} onChangeText={setTypedText} />
+            </View>
+            {rows.length === 0 ? (
+                renderPlaceholder()
+            ) : (
+                <FlashList
+                    testID="session-list"
+                    data={rows}
+                    renderItem={renderRow}
+                    keyExtractor={(row) => row.key}
+                    getItemType={(row) => row.type}
+                    renderScrollComponent={KeyboardAwareScrollView}
+                    maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+                    onEndReached={loadMoreSessions}
+                    ListFooterComponent={renderFooter()}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={LIST_CONTENT_STYLE}
+                />
+            )}
+            <View style={styles.floatingButton}>{floatingButton}</View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    container: { flex: 1 },
+    search: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.md },
+    floatingButton: { position: 'absolute', right: theme.spacing.lg, bottom: theme.spacing.lg },
+}));
