@@ -96,11 +96,19 @@ test('opens an agent without a chat in a terminal', async ({ phone, daemon }) =>
 test('names the cause of a failure in the list', async ({ phone, daemon }) => {
     await phone.pairWithDaemon(daemon);
     await phone.startFirstSession('/signed-out');
-    await expect(phone.getButton('Sign in from a terminal')).toBeVisible();
 
     await phone.tapButton('Back');
 
     await expect(phone.getButton(/Demo agent · Signed out Failed/)).toBeVisible();
+});
+
+test('opens a sign-in terminal for an agent that is signed out', async ({ phone, daemon }) => {
+    await phone.pairWithDaemon(daemon);
+    await phone.startFirstSession('/signed-out');
+
+    await phone.tapButton('Sign in from a terminal');
+
+    await expect(phone.getText(/The demo agent needs no account/)).toBeVisible();
 });
 
 test.describe('session options', () => {

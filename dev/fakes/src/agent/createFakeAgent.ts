@@ -12,6 +12,7 @@ export function createFakeAgent(): ChatAgentDefinition {
         command: process.execPath,
         getArguments: () => FAKE_AGENT_ARGUMENTS,
         resumeArgument: '--resume',
+        terminalArguments: { signIn: ['--interactive', '--eval', 'console.log("The demo agent needs no account.")'] },
         modes: FAKE_AGENT_MODES,
         loadDriver: loadAcpDriver,
     };

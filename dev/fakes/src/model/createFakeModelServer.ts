@@ -21,7 +21,10 @@ export interface FakeModelServer {
     stop: () => void;
 }
 
-function convertReply(api: ModelApi, reply: ModelReply): VendorReply {
+function convertReply(api: ModelApi, reply: ModelReply, requestBody: string): VendorReply {
+    if (typeof reply === 'function') {
+        return convertReply(api, reply(requestBody), requestBody);
+    }
     if ('command' in reply) {
         return api.createCommandCall(reply.command);
     }
@@ -42,7 +45,7 @@ export async function createFakeModelServer(replies: ModelReply[]): Promise<Fake
         } else if (!JSON.stringify(request.headers).includes(FAKE_API_KEY)) {
             writeJson(response, { error: { code: 401, message: 'Invalid API key' } }, 401);
         } else if (conversationApi) {
-            const reply = convertReply(conversationApi, replies[requestBodies.length] ?? FINAL_REPLY);
+            const reply = convertReply(conversationApi, replies[requestBodies.length] ?? FINAL_REPLY, body);
             requestBodies.push(body);
             conversationApi.writeReply(response, reply, { url, body });
         } else {

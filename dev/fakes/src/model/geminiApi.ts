@@ -2,7 +2,8 @@ import { type ModelApi, writeEventStream, writeJson } from './modelApi';
 
 export const geminiApi: ModelApi = {
     pathPattern: /:(streamG|g)enerateContent/,
-    isConversationRequest: (body) => body.includes('"name":"read_file"'),
+    // The model router's request quotes earlier tool calls. It retries, with delays, a reply that is not JSON.
+    isConversationRequest: (body) => body.includes('"functionDeclarations"'),
     createCommandCall: (command) => ({ toolName: 'run_shell_command', input: { command } }),
     createWriteCall: (filePath, content) => ({ toolName: 'write_file', input: { file_path: filePath, content } }),
     writeReply: (response, reply, { url }) => {

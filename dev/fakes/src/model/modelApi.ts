@@ -9,7 +9,8 @@ export interface ToolCall {
 export type VendorReply = { text: string } | ToolCall;
 
 /** One scripted reply of the model. A command and a file write become calls of the agent's own tools. */
-export type ModelReply = VendorReply | { command: string } | { filePath: string; content: string };
+export type ModelReply =
+    VendorReply | { command: string } | { filePath: string; content: string } | ((requestBody: string) => ModelReply);
 
 /** One vendor's HTTP API, and the tools of the agent that uses it. */
 export interface ModelApi {

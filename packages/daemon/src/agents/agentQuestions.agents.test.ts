@@ -11,6 +11,7 @@ function createVendorQuestion(question, labels, extraFields) {
     };
 }
 
+const PLAN = '# Add discounts';
 const QUESTIONS = [
     createVendorQuestion('Which manager?', ['npm', 'yarn'], { multiSelect: false }),
     createVendorQuestion('Which checks?', ['lint', 'types'], { multiSelect: true }),
@@ -51,11 +52,24 @@ it('codex receives the answer to request_user_input', async () => {
 });
 
 it.each([
-    ['claude', { toolName: 'ExitPlanMode', input: { plan: '# Add discounts' } }],
-    ['qwen', { toolName: 'exit_plan_mode', input: { plan: '# Add discounts' } }],
-    ['codex', { text: '<proposed_plan>\n# Add discounts\n</proposed_plan>' }],
-])('%s leaves plan mode when its plan is approved', async (agentId, reply) => {
-    const session = await startSession(await startAgentDaemon(agentId, [reply]), 'go', agentId, { modeId: 'plan' });
+    [
+        'claude',
+        [
+            (body) => ({ filePath: /[\w/.-]+\/plans\/[\w-]+\.md/.exec(body)[0], content: PLAN }),
+            { toolName: 'ExitPlanMode', input: {} },
+        ],
+    ],
+    [
+        'gemini',
+        [
+            (body) => ({ filePath: `${/[\w/.-]+\/plans\b/.exec(body)[0]}/plan.md`, content: PLAN }),
+            { toolName: 'exit_plan_mode', input: { plan_filename: 'plan.md' } },
+        ],
+    ],
+    ['qwen', [{ toolName: 'exit_plan_mode', input: { plan: PLAN } }]],
+    ['codex', [{ text: `<proposed_plan>\n${PLAN}\n</proposed_plan>` }]],
+])('%s leaves plan mode when its plan is approved', async (agentId, replies) => {
+    const session = await startSession(await startAgentDaemon(agentId, replies), 'go', agentId, { modeId: 'plan' });
     expect(await session.waitForQuestion()).toMatchObject({ kind: 'plan', blocks: [{ type: 'heading' }] });
 
     await session.chooseOption('allow');

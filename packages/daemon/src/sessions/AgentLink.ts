@@ -15,6 +15,8 @@ interface Link {
 export class AgentLink {
     private link?: Link;
     private termination?: Promise<void>;
+    private ownProcessCount = 0;
+    private lastProcessEndedAt = -Infinity;
     private idleTimer?: NodeJS.Timeout;
 
     constructor(
@@ -27,8 +29,9 @@ export class AgentLink {
         return this.link?.driver;
     }
 
-    hasOwnProcess(): boolean {
-        return this.link?.launch !== undefined || this.termination !== undefined;
+    /** `time` is a value of `performance.now()`. */
+    hadOwnProcessSince(time: number): boolean {
+        return this.ownProcessCount > 0 || this.lastProcessEndedAt >= time;
     }
 
     /** Starts the agent if the session has no link. */
@@ -71,13 +74,19 @@ export class AgentLink {
                     (agent) => agent.terminateTree(),
                     () => undefined,
                 )
-                .finally(() => (this.termination = undefined));
+                .finally(() => {
+                    this.ownProcessCount -= 1;
+                    this.lastProcessEndedAt = performance.now();
+                });
         }
     }
 
+    /** An agent that cannot resume its conversation keeps running. */
     scheduleIdleRelease(): void {
         this.cancelIdleRelease();
-        this.idleTimer = setTimeout(() => this.release(), this.services.limits.agentIdleTimeoutMs).unref();
+        if (this.services.sessionStore.getConversationLink(this.sessionId).conversationId) {
+            this.idleTimer = setTimeout(() => this.release(), this.services.limits.agentIdleTimeoutMs).unref();
+        }
     }
 
     cancelIdleRelease(): void {
@@ -103,6 +112,7 @@ export class AgentLink {
     private async launchProcess(link: Link): Promise<RunningAgent> {
         const { agentCatalog, sessionStore, sharedDirectories } = this.services;
         const { agentId, workingDirectory } = sessionStore.getSession(this.sessionId);
+        this.ownProcessCount += 1;
         // Two processes must not write to one conversation.
         await this.termination;
         const installedAgent = await agentCatalog.getChatAgent(agentId);

@@ -10,7 +10,7 @@ import type { DriverEvent } from '../agents/agentDriver';
 import { AgentLink } from './AgentLink';
 import { applyContentEvent } from './applyContentEvent';
 import { type AnswerSubmission, PendingQuestions } from './PendingQuestions';
-import { readBranchName } from './readBranchName';
+import { refreshBranch } from './sessionBranch';
 import type { SessionServices } from './sessionServices';
 import { Transcript, type UserInput } from './Transcript';
 
@@ -163,9 +163,7 @@ export class SessionController {
         if (!this.turn) {
             this.publishActivity({ isUnattended });
             this.agent.scheduleIdleRelease();
-            void readBranchName(this.session.workingDirectory, this.services.loginShell)
-                .then((branch) => this.services.sessionStore.updateSession(this.sessionId, { branch }))
-                .catch((error: unknown) => this.services.logger.warn({ err: error }, 'Cannot store branch'));
+            void refreshBranch(this.services, this.session);
         }
     }
 
@@ -186,13 +184,11 @@ export class SessionController {
 
     /** Returns whether the turn was unattended. */
     private closeTurn(): boolean {
-        const { session } = this;
         const isUnattended = this.turn?.startedBy === 'agent' || !this.transcript.hasSubscribers();
-        this.turn = undefined;
-        if (isTurnInProgress(session) && session.externalControl !== 'exclusive') {
-            // Compared with times that the agent wrote, so it is not the injected clock's.
-            this.services.sessionStore.saveRecordedUntil(this.sessionId, Date.now());
+        if (isTurnInProgress(this.session) && this.session.externalControl !== 'exclusive') {
+            this.transcript.markRecorded({ isAfterCrash: !this.turn });
         }
+        this.turn = undefined;
         this.questions.expireAllQuestions();
         this.transcript.endTurn();
         return isUnattended;

@@ -115,6 +115,12 @@ export class Transcript {
         }
     }
 
+    /** Excludes what the daemon has seen from later imports. The time is compared with the agent's, so it is the real one. */
+    markRecorded({ isAfterCrash }: { isAfterCrash: boolean }): void {
+        const time = isAfterCrash ? this.readPage().messages.at(-1)?.createdAt : Date.now();
+        this.services.sessionStore.saveRecordedUntil(this.sessionId, time ?? 0);
+    }
+
     /** Stores the remaining text, and marks tool calls that never reported a result as failed. */
     endTurn(): void {
         this.agentText.endMessage();

@@ -10,7 +10,7 @@ import type { RequestHandlers } from '../transport/handlers';
 import { deriveTopic } from './deriveTopic';
 import { assertDirectoryTrusted, trustDirectory } from './directoryTrust';
 import type { ExternalSessions } from './external/ExternalSessions';
-import { readBranchName } from './readBranchName';
+import { readBranchName } from './sessionBranch';
 import type { SessionControllers } from './SessionControllers';
 import type { SessionServices } from './sessionServices';
 

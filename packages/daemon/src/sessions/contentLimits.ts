@@ -11,9 +11,8 @@ const MAX_EDIT_TEXT_LENGTH = 24_000;
 const NEW_TOOL_INVOCATION: ToolInvocation = { toolKind: 'other', text: '', output: '', status: 'running' };
 
 /** Keeps both ends, since a command's error is usually at the end of its output. */
-export function truncateToolText(text: string): string {
-    const keptLength = MAX_TOOL_TEXT_LENGTH / 2;
-    return text.length > MAX_TOOL_TEXT_LENGTH ? `${text.slice(0, keptLength)}\n…\n${text.slice(-keptLength)}` : text;
+export function truncateToolText(text: string, maxLength = MAX_TOOL_TEXT_LENGTH): string {
+    return text.length > maxLength ? `${text.slice(0, maxLength / 2)}\n…\n${text.slice(-maxLength / 2)}` : text;
 }
 
 /** Keeps the first lines of `edits`, and marks the changed ranges in them. */

@@ -3,6 +3,8 @@ import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 
 /** Inline parsing takes quadratic time on some input, so a longer paragraph is shown as plain text. */
 const MAX_INLINE_TEXT_LENGTH = 4000;
+/** Each block or table row is a native view, so a longer text is shown as plain text. */
+const MAX_LINE_COUNT = 2000;
 
 type BlockPosition = Pick<MarkdownBlock, 'listDepth' | 'isQuoted'>;
 type InlineStyle = Omit<InlineRun, 'text'>;
@@ -82,12 +84,16 @@ function convertBlockTokens(lexer: Lexer, tokens: Token[], position: BlockPositi
 }
 
 export function parseMarkdown(text: string): MarkdownBlock[] {
+    const plainBlocks: MarkdownBlock[] = [{ type: 'paragraph', runs: [{ text }] }];
+    if (text.split('\n').length > MAX_LINE_COUNT) {
+        return plainBlocks;
+    }
     const lexer = new Lexer();
     try {
         return convertBlockTokens(lexer, lexer.blockTokens(text.replaceAll('\r\n', '\n')), {});
     } catch {
         // Nesting deep enough to overflow the stack.
-        return [{ type: 'paragraph', runs: [{ text }] }];
+        return plainBlocks;
     }
 }
 

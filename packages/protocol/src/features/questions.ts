@@ -101,8 +101,10 @@ export type QuestionResolution = z.infer<typeof questionResolutionSchema>;
 const commonQuestionSchema = z.object({
     id: z.string(),
     sessionId: z.string(),
-    /** The shell command, unified diff, tool input, plan or prompts as plain text. Whole while the question is pending. */
+    /** The shell command, unified diff, tool input, plan or prompts as plain text. */
     command: z.string(),
+    /** The number of characters that were cut from the middle of `command`. Such a question is high-risk. */
+    omittedLength: z.number().optional(),
     filePath: z.string().optional(),
     risk: riskSchema,
     options: z.array(questionOptionSchema),

@@ -9,6 +9,7 @@ import { FileEditLines } from '@/features/chat/tools/FileEditLines';
 import { abbreviatePath } from '@/formatting/abbreviatePath';
 import { revealHiddenCharacters } from '@/formatting/revealHiddenCharacters';
 import { useComputerRecord } from '@/runtime/runtimeHooks';
+import { chatStrings } from '@/strings/chat';
 import { ChoiceFieldInput } from './ChoiceFieldInput';
 import { EMPTY_FIELD_VALUE } from './useFormValues';
 
@@ -44,10 +45,15 @@ function FilePath({ path, suffix }: { path: string; suffix?: string }): ReactNod
     );
 }
 
+function TruncationNotice({ omittedLength }: { omittedLength: number }): ReactNode {
+    return <AppText color="error">{`${chatStrings.formatOutputTruncated(omittedLength)}\n`}</AppText>;
+}
+
 export function QuestionContent({ question, values, isDisabled, onChangeValues }: QuestionContentProps): ReactNode {
     if (question.kind === 'plan') {
         return (
             <ScrollArea>
+                {question.omittedLength !== undefined && <TruncationNotice omittedLength={question.omittedLength} />}
                 <MarkdownBlocks blocks={question.blocks} variant="body" />
             </ScrollArea>
         );
@@ -83,6 +89,7 @@ export function QuestionContent({ question, values, isDisabled, onChangeValues }
     }
     return (
         <CodeBox>
+            {question.omittedLength !== undefined && <TruncationNotice omittedLength={question.omittedLength} />}
             {question.filePath !== undefined && <FilePath path={question.filePath} suffix={'\n'} />}
             {revealHiddenCharacters(question.command)}
         </CodeBox>

@@ -9,10 +9,10 @@ import { formatToolInput } from '../formatToolInput';
 import { AcpQuestions } from './AcpQuestions';
 import { AcpSettings } from './AcpSettings';
 import { describeContentUpdate } from './describeContentUpdate';
+import { type AcpSession, openAcpSession } from './openAcpSession';
 
 const AUTHENTICATION_REQUIRED_CODE = -32000;
 const EXIT_REPORT_TIMEOUT_MS = 3000;
-const INITIALIZATION_TIMEOUT_MS = 90_000;
 /** Gemini reports a change of mode as agent text. */
 const MODE_UPDATE_PATTERN = /^\[MODE_UPDATE\] (\w+)$/;
 
@@ -26,7 +26,7 @@ export class AcpDriver implements AgentDriver {
     private readonly agent: acp.ClientConnection['agent'];
     private readonly questions: AcpQuestions;
     private readonly settings: AcpSettings;
-    private sessionId?: string;
+    private session?: AcpSession;
     /** What the running turn has yet to send. */
     private nextPrompt?: Prompt;
     /** Content that arrives while it is `none` is the history that `session/load` replays. */
@@ -41,7 +41,10 @@ export class AcpDriver implements AgentDriver {
                 this.handleContent({ ...params.toolCall, sessionUpdate: 'tool_call_update' });
                 return this.questions.askPermission(params, signal);
             })
-            .onRequest('elicitation/create', ({ params, signal }) => this.questions.askElicitation(params, signal))
+            .onRequest('elicitation/create', ({ params, signal }) => {
+                this.confirmInput();
+                return this.questions.askElicitation(params, signal);
+            })
             .onNotification('session/update', ({ params }) => this.handleUpdate(params))
             .onNotification('_qwencode/end_turn', z.unknown(), () => this.endTurn('agent'))
             .connect(acp.ndJsonStream(Writable.toWeb(options.stdin), Readable.toWeb(options.stdout))).agent;
@@ -74,8 +77,8 @@ export class AcpDriver implements AgentDriver {
 
     changeSettings(changes: SessionSettings): void {
         this.settings.requestChanges(changes);
-        if (this.sessionId) {
-            this.settings.sendChanges(this.sessionId).catch((error: unknown) => this.handleTurnError(error));
+        if (this.session) {
+            this.settings.sendChanges(this.session.id).catch((error: unknown) => this.handleTurnError(error));
         }
     }
 
@@ -85,7 +88,11 @@ export class AcpDriver implements AgentDriver {
     }
 
     private async runTurn(): Promise<void> {
-        const sessionId = (this.sessionId ??= await this.openSession());
+        if (!this.session) {
+            this.session = await openAcpSession(this.agent, this.options);
+            this.settings.readReport(this.session.report);
+        }
+        const sessionId = this.session.id;
         await this.settings.sendChanges(sessionId);
         while (this.nextPrompt) {
             const prompt = createContentBlocks(this.nextPrompt);
@@ -102,31 +109,10 @@ export class AcpDriver implements AgentDriver {
         }
     }
 
-    private async openSession(): Promise<string> {
-        const { conversationId, workingDirectory } = this.options;
-        const timeoutError = new Error('The command does not answer over the Agent Client Protocol.');
-        const timer = setTimeout(() => this.handleTurnError(timeoutError), INITIALIZATION_TIMEOUT_MS).unref();
-        const { agentCapabilities } = await this.agent.request('initialize', {
-            protocolVersion: acp.PROTOCOL_VERSION,
-            clientCapabilities: { elicitation: { form: {} } },
-        });
-        clearTimeout(timer);
-        const params: acp.NewSessionRequest = { cwd: workingDirectory, mcpServers: [] };
-        if (conversationId && agentCapabilities?.loadSession) {
-            this.settings.readReport(
-                await this.agent.request('session/load', { ...params, sessionId: conversationId }),
-            );
-            return conversationId;
-        }
-        const session = await this.agent.request('session/new', params);
-        this.settings.readReport(session);
-        return session.sessionId;
-    }
-
     private cancelPrompt(): void {
-        if (this.sessionId) {
+        if (this.session) {
             this.agent
-                .notify('session/cancel', { sessionId: this.sessionId })
+                .notify('session/cancel', { sessionId: this.session.id })
                 .catch((error: unknown) => this.handleTurnError(error));
         }
         this.questions.cancelQuestions();
@@ -141,7 +127,7 @@ export class AcpDriver implements AgentDriver {
             }));
             this.options.emitEvent({ type: 'options', options: { commands } });
         }
-        if (sessionId !== this.sessionId || this.promptState === 'none') {
+        if (sessionId !== this.session?.id || this.promptState === 'none') {
             return;
         }
         if (update.sessionUpdate === 'current_mode_update') {
@@ -173,12 +159,12 @@ export class AcpDriver implements AgentDriver {
 
     /** ACP does not acknowledge a prompt. Output shows that the agent has it, and has a conversation to resume. */
     private confirmInput(): void {
-        if (this.promptState === 'sent' && this.sessionId) {
+        if (this.promptState === 'sent' && this.session) {
             this.promptState = 'confirmed';
             this.options.emitEvent({
                 type: 'conversationIdentified',
-                conversationId: this.sessionId,
-                isResumable: true,
+                conversationId: this.session.id,
+                isResumable: this.session.isResumable,
             });
             this.options.emitEvent({ type: 'inputConfirmed' });
         }

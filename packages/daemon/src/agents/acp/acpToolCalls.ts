@@ -1,4 +1,5 @@
 /** Translates the tool calls and permission options of the Agent Client Protocol. */
+import { existsSync, readFileSync } from 'node:fs';
 import type { PermissionOption, ToolCallUpdate, ToolKind } from '@agentclientprotocol/sdk';
 import type { FileEdit, QuestionOption, ToolInvocation } from '@sidedesk/protocol';
 import { z } from 'zod';
@@ -71,7 +72,18 @@ export function describeToolChanges(toolCall: ToolCallUpdate): Partial<ToolInvoc
     };
 }
 
+/** Gemini names the file of its plan, which is outside the shared directories, instead of sending the plan. */
+function readPlanFile({ toolCallId, title }: ToolCallUpdate): string | undefined {
+    const path =
+        toolCallId.startsWith('exit_plan_mode') && /^Requesting plan approval for: (.+\.md)$/.exec(title ?? '')?.[1];
+    return path && existsSync(path) ? readFileSync(path, 'utf8') : undefined;
+}
+
 export function describeRequestedAction(toolCall: ToolCallUpdate): RequestedAction {
+    const planFileText = readPlanFile(toolCall);
+    if (planFileText) {
+        return { type: 'plan', description: planFileText };
+    }
     const { plan, cwd, directory } = rawInputSchema.parse(toolCall.rawInput);
     const edits = listEdits(toolCall);
     const paths = [...new Set([...edits, ...(toolCall.locations ?? [])].map(({ path }) => path))];

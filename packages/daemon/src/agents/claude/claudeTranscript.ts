@@ -1,5 +1,5 @@
 /** Reads the JSON Lines files in which Claude Code saves its conversations. */
-import { createReadStream } from 'node:fs';
+import { createReadStream, type ReadStream } from 'node:fs';
 import splitLines from 'split2';
 import { z } from 'zod';
 import type { History, HistoryEntry, StoredConversation } from '../conversationSource';
@@ -8,6 +8,8 @@ import { describeToolBlock } from './claudeTools';
 
 /** Claude Code repeats the title near the end of the file. */
 const TAIL_BYTES = 256 * 1024;
+/** Splitting a very long line takes time quadratic in its number of chunks. */
+const READ_CHUNK_BYTES = 512 * 1024;
 /** Spares parsing the other records, which are most of a file. */
 const RELEVANT_LINE_PATTERN = /"type":"(user|assistant|ai-title|custom-title)"/;
 /** Context that Claude Code adds in the user's name. */
@@ -40,17 +42,11 @@ function parseRecord(line: string): TranscriptRecord | undefined {
     }
 }
 
-/** Yields each line with the offset at which it starts. The last line may be incomplete. */
-async function* readLines(path: string, start: number): AsyncGenerator<{ record?: TranscriptRecord; offset: number }> {
-    const file = createReadStream(path, { start });
-    const lines = file.pipe(splitLines('\n'));
-    file.on('error', (error) => lines.destroy(error));
-    let offset = start;
+async function* readRecords(file: ReadStream): AsyncGenerator<TranscriptRecord> {
+    const records = file.pipe(splitLines('\n', parseRecord));
+    file.on('error', (error) => records.destroy(error));
     try {
-        for await (const line of lines as AsyncIterable<string>) {
-            yield { record: parseRecord(line), offset };
-            offset += Buffer.byteLength(line) + 1;
-        }
+        yield* records as AsyncIterable<TranscriptRecord>;
     } finally {
         file.destroy();
     }
@@ -65,8 +61,8 @@ function formatUserText(text: string): string {
     return INJECTED_TEXT_PATTERN.test(text) ? '' : text;
 }
 
-function listEntries(record: TranscriptRecord | undefined): HistoryEntry[] {
-    if (!record || !('message' in record) || record.isSidechain || record.isMeta || record.isCompactSummary) {
+function listEntries(record: TranscriptRecord): HistoryEntry[] {
+    if (!('message' in record) || record.isSidechain || record.isMeta || record.isCompactSummary) {
         return [];
     }
     const { uuid, timestamp: createdAt } = record;
@@ -81,12 +77,19 @@ function listEntries(record: TranscriptRecord | undefined): HistoryEntry[] {
     });
 }
 
-/** The cursor is the byte offset of the last line, which is read again because it may have been incomplete. */
+/** The cursor is the byte offset after the last complete line. */
 export async function readTranscriptHistory(path: string, cursor: number): Promise<Required<History>> {
     const history: Required<History> = { entries: [], cursor };
-    for await (const { record, offset } of readLines(path, cursor)) {
+    let chunkOffset = cursor;
+    const file = createReadStream(path, { start: cursor, highWaterMark: READ_CHUNK_BYTES }).on('data', (chunk) => {
+        const lineEndIndex = chunk.lastIndexOf('\n');
+        if (lineEndIndex !== -1) {
+            history.cursor = chunkOffset + lineEndIndex + 1;
+        }
+        chunkOffset += chunk.length;
+    });
+    for await (const record of readRecords(file)) {
         history.entries.push(...listEntries(record));
-        history.cursor = offset;
     }
     return history;
 }
@@ -94,9 +97,9 @@ export async function readTranscriptHistory(path: string, cursor: number): Promi
 export type TranscriptSummary = Omit<StoredConversation, 'conversationId'>;
 
 async function readTranscriptHead(path: string): Promise<TranscriptSummary | undefined> {
-    for await (const { record } of readLines(path, 0)) {
+    for await (const record of readRecords(createReadStream(path))) {
         const [entry] = listEntries(record);
-        if (entry?.role === 'user' && record?.type === 'user') {
+        if (entry?.role === 'user' && record.type === 'user') {
             const { cwd: workingDirectory, gitBranch, timestamp } = record;
             const branch = gitBranch && gitBranch !== 'HEAD' ? gitBranch : undefined;
             return { workingDirectory, branch, firstPrompt: entry.text, startedAt: timestamp, updatedAt: timestamp };
@@ -112,12 +115,12 @@ export async function readTranscriptSummary(path: string, byteCount: number): Pr
         return undefined;
     }
     let customTitle: string | undefined;
-    for await (const { record } of readLines(path, Math.max(0, byteCount - TAIL_BYTES))) {
-        if (record?.type === 'custom-title') {
+    for await (const record of readRecords(createReadStream(path, { start: Math.max(0, byteCount - TAIL_BYTES) }))) {
+        if (record.type === 'custom-title') {
             customTitle = record.customTitle;
-        } else if (record?.type === 'ai-title') {
+        } else if (record.type === 'ai-title') {
             summary.title = record.aiTitle;
-        } else if (record) {
+        } else {
             summary.updatedAt = record.timestamp;
         }
     }

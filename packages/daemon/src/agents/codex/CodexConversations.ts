@@ -139,10 +139,7 @@ export class CodexConversations implements ConversationSource {
             const result = await connection.sendRequest('thread/resume', { threadId, excludeTurns: true });
             const { newestTurn, ...history } = await readThreadHistory(connection, threadId, options.historyCursor);
             options.emitEvent({ type: 'history', history });
-            return {
-                ...openedThreadSchema.parse(result),
-                runningTurn: newestTurn?.status === 'inProgress' ? newestTurn : undefined,
-            };
+            return { ...openedThreadSchema.parse(result), newestTurn };
         };
         return {
             driver: new CodexDriver({ connection, isShared: true, openThread }, options),

@@ -20,7 +20,7 @@ export interface ThreadAccess {
     connection: CodexConnection;
     /** A terminal interface on the computer can also start turns and answer. */
     isShared: boolean;
-    openThread: () => Promise<OpenedThread & { runningTurn?: CodexTurn }>;
+    openThread: () => Promise<OpenedThread & { newestTurn?: CodexTurn }>;
 }
 
 /** Drives one thread of a Codex app-server. */
@@ -73,11 +73,12 @@ export class CodexDriver implements AgentDriver {
 
     private async openThread(): Promise<OpenedThread> {
         const { emitEvent, workingDirectory, logger } = this.options;
-        const { runningTurn, ...openedThread } = await this.access.openThread();
+        const { newestTurn, ...openedThread } = await this.access.openThread();
         emitEvent({ type: 'conversationIdentified', conversationId: openedThread.thread.id, isResumable: false });
-        if (runningTurn) {
-            this.handleTurnStart(runningTurn);
-            runningTurn.items.forEach((item) => this.questions.handleStartedItem(item));
+        this.output.skipCompletedItems(newestTurn?.items ?? []);
+        if (newestTurn?.status === 'inProgress') {
+            this.handleTurnStart(newestTurn);
+            newestTurn.items.forEach((item) => this.questions.handleStartedItem(item));
         }
         readCodexOptions(this.access.connection, workingDirectory).then(
             (options) => emitEvent({ type: 'options', options }),

@@ -6,9 +6,19 @@ export class CodexOutput {
     /** A message whose start was missed is not streamed, but reported whole when it is complete. */
     private streamedMessage?: { itemId: string; length: number };
 
+    private readonly skippedItemIds = new Set<string>();
+
     constructor(private readonly emitEvent: (event: DriverEvent) => void) {}
 
+    /** The notifications of an item that completed while the history was being read would repeat it. */
+    skipCompletedItems(items: CodexItem[]): void {
+        items.filter(({ completedAtMs }) => completedAtMs).forEach(({ id }) => this.skippedItemIds.add(id));
+    }
+
     handleStartedItem(item: CodexItem): void {
+        if (this.skippedItemIds.has(item.id)) {
+            return;
+        }
         // Until the model has replied, a failure such as an expired login leaves the prompt available for a retry.
         if (item.type !== 'userMessage') {
             this.emitEvent({ type: 'inputConfirmed' });
@@ -27,6 +37,9 @@ export class CodexOutput {
     }
 
     handleCompletedItem(item: CodexItem, threadId: string): void {
+        if (this.skippedItemIds.has(item.id)) {
+            return;
+        }
         if (item.type === 'userMessage') {
             this.emitEvent(
                 isMessageFromComputer(item)

@@ -8,6 +8,7 @@ import { compareFileTexts, parseUnifiedDiff } from '../fileEdits';
 const commonItemSchema = z.object({
     id: z.string(),
     startedAtMs: z.number().nullish(),
+    completedAtMs: z.number().nullish(),
     status: z.string().optional(),
 });
 const textPartsSchema = z.array(z.object({ text: z.string().optional() }));

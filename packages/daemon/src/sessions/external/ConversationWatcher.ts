@@ -8,8 +8,16 @@ import type { SessionServices } from '../sessionServices';
 import { saveStoredConversations } from './saveStoredConversations';
 
 /** Whether `conversation` may be the daemon's own process, or must wait for the end of that process's turn. */
-function isHeldByDaemon({ session, agent }: SessionController, conversation: LiveConversation): boolean {
-    return !session.externalControl && agent.hasOwnProcess() && (conversation.isHeadless || isTurnInProgress(session));
+function isHeldByDaemon(
+    { session, agent }: SessionController,
+    conversation: LiveConversation,
+    listedAt: number,
+): boolean {
+    return (
+        !session.externalControl &&
+        agent.hadOwnProcessSince(listedAt) &&
+        (conversation.isHeadless || isTurnInProgress(session))
+    );
 }
 
 /** Mirrors one agent's conversations on the computer as sessions. Its methods must not run concurrently. */
@@ -32,6 +40,7 @@ export class ConversationWatcher {
     }
 
     async pollLiveConversations(): Promise<void> {
+        const listedAt = performance.now();
         const conversations = (await this.source.listLiveConversations()).filter(({ workingDirectory }) =>
             this.services.sharedDirectories.isRealPathShared(resolveRealPath(workingDirectory)),
         );
@@ -44,7 +53,7 @@ export class ConversationWatcher {
         this.followedConversations = new Map();
         for (const conversation of conversations) {
             const controller = this.findController(conversation);
-            if (controller && !isHeldByDaemon(controller, conversation)) {
+            if (controller && !isHeldByDaemon(controller, conversation, listedAt)) {
                 const sessionId = controller.session.id;
                 this.followedConversations.set(sessionId, conversation);
                 this.followConversation(controller, conversation, previouslyFollowed.get(sessionId));

@@ -30,6 +30,8 @@ export function ToolCallCard({ invocation }: { invocation: ToolInvocation }): Re
     const navigation = useNavigation();
     const workingDirectory = use(ChatContext)?.workingDirectory ?? '';
     const [isExpanded, setIsExpanded] = useState(false);
+    // A pending edit is usually on display in its question.
+    const shownEdits = isExpanded || status === 'completed' ? edits : [];
     return (
         <Card>
             <Pressable
@@ -49,7 +51,7 @@ export function ToolCallCard({ invocation }: { invocation: ToolInvocation }): Re
                 </View>
                 <Badge tone={TONES[status]} label={chatStrings.toolStatuses[status]} />
             </Pressable>
-            {edits.map((edit, index) => (
+            {shownEdits.map((edit, index) => (
                 <FileEditPreview key={index} edit={edit} workingDirectory={workingDirectory} isExpanded={isExpanded} />
             ))}
             {isExpanded && (

@@ -1,5 +1,7 @@
+import type { AgentSession } from '@sidedesk/protocol';
 import { executeFile } from '../system/executeFile';
 import type { LoginShell } from '../system/LoginShell';
+import type { SessionServices } from './sessionServices';
 
 const GIT_TIMEOUT_MS = 5000;
 
@@ -11,5 +13,17 @@ export async function readBranchName(directory: string, loginShell: LoginShell):
         return stdout.trim() || null;
     } catch {
         return null;
+    }
+}
+
+/** Never rejects. */
+export async function refreshBranch(
+    { sessionStore, loginShell, logger }: SessionServices,
+    session: AgentSession,
+): Promise<void> {
+    try {
+        sessionStore.updateSession(session.id, { branch: await readBranchName(session.workingDirectory, loginShell) });
+    } catch (error) {
+        logger.warn({ err: error }, 'Cannot store branch');
     }
 }
