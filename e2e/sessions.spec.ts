@@ -34,8 +34,9 @@ test('opens a session that is older than the first page', async ({ phone, daemon
 
     await expect(async () => {
         await phone.page.getByTestId('session-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
-        await phone.getText('Fix the cart').click({ timeout: 300 });
+        await expect(phone.getText('Fix the cart')).toBeVisible({ timeout: 300 });
     }).toPass({ intervals: [100] });
+    await phone.tapButton(/^Fix the cart/);
 
     await expect(phone.getField('Message')).toBeVisible();
 });

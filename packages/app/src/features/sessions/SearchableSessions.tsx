@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '@/components/Banner';
@@ -32,6 +32,11 @@ interface SearchableSessionsProps {
 
 function renderRow({ item, index }: ListRenderItemInfo<AgentRow>): React.JSX.Element {
     return <AgentListRow row={item} index={index} />;
+}
+
+/** Keeps the field of a pinned question above the keyboard. */
+function renderScrollView(props: ScrollViewProps): React.JSX.Element {
+    return <KeyboardAwareScrollView {...props} />;
 }
 
 export function SearchableSessions({
@@ -98,7 +103,7 @@ export function SearchableSessions({
                     renderItem={renderRow}
                     keyExtractor={(row) => row.key}
                     getItemType={(row) => row.type}
-                    renderScrollComponent={KeyboardAwareScrollView}
+                    renderScrollComponent={renderScrollView}
                     maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
                     onEndReached={loadMoreSessions}
                     ListFooterComponent={renderFooter()}

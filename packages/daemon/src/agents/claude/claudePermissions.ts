@@ -29,7 +29,7 @@ function findChoiceFields({ tool_name, input }: ClaudePermissionRequest): Choice
 }
 
 /** Takes one kind of suggestion only, since together they would allow more than the label says. */
-function findStandingPermission(request: ClaudePermissionRequest): { label: string; updates: object[] } | undefined {
+function findPersistentPermission(request: ClaudePermissionRequest): { label: string; updates: object[] } | undefined {
     const suggestions = request.permission_suggestions ?? [];
     return [
         { label: ALWAYS_ALLOW.label, updates: suggestions.filter(({ type }) => type === 'addRules') },
@@ -46,7 +46,7 @@ export function describeQuestion(request: ClaudePermissionRequest): AgentQuestio
     if (toolName === PLAN_TOOL_NAME && typeof input.plan === 'string') {
         return { action: { type: 'plan', description: input.plan }, options: PLAN_OPTIONS };
     }
-    const label = findStandingPermission(request)?.label;
+    const label = findPersistentPermission(request)?.label;
     return {
         action: describeRequestedAction(toolName, input),
         options: label ? [ALLOW, { ...ALWAYS_ALLOW, label }, DENY] : [ALLOW, DENY],
@@ -70,7 +70,7 @@ export function createPermissionDecision(request: ClaudePermissionRequest, answe
                 ? { ...approval, updatedPermissions: [LEAVE_PLAN_MODE] }
                 : approval;
         case ALWAYS_ALLOW.id:
-            return { ...approval, updatedPermissions: findStandingPermission(request)?.updates };
+            return { ...approval, updatedPermissions: findPersistentPermission(request)?.updates };
         default:
             return { behavior: 'deny', message: 'The user declined this action.' };
     }

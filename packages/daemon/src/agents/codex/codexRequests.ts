@@ -61,8 +61,8 @@ function describeApproval(
     };
 }
 
-function describeDecision(action: RequestedAction, standingDecision?: string | object): CodexRequest {
-    const alwaysAllow = standingDecision ? { decision: standingDecision } : undefined;
+function describeDecision(action: RequestedAction, persistentDecision?: string | object): CodexRequest {
+    const alwaysAllow = persistentDecision ? { decision: persistentDecision } : undefined;
     // Unlike `cancel`, `decline` lets the turn continue.
     return describeApproval(action, { allow: { decision: 'accept' }, alwaysAllow, deny: { decision: 'decline' } });
 }
@@ -117,12 +117,12 @@ export function describeCodexRequest(call: CodexCall, fileChanges: Map<string, C
     const request = requestSchema.safeParse(call).data;
     switch (request?.method) {
         case 'item/commandExecution/requestApproval': {
-            const standingDecision = (request.params.availableDecisions ?? ['acceptForSession']).find((decision) =>
+            const persistentDecision = (request.params.availableDecisions ?? ['acceptForSession']).find((decision) =>
                 typeof decision === 'string'
                     ? decision === 'acceptForSession'
                     : 'acceptWithExecpolicyAmendment' in decision,
             );
-            return describeDecision(describeCommandAction(request.params), standingDecision);
+            return describeDecision(describeCommandAction(request.params), persistentDecision);
         }
         case 'item/fileChange/requestApproval': {
             const changes = fileChanges.get(request.params.itemId);

@@ -36,7 +36,12 @@ export class ConversationWatcher {
     async scanStoredConversations(): Promise<void> {
         const directories = this.services.sharedDirectories.listDirectories().map(({ path }) => path);
         const conversations = directories.length > 0 ? await this.source.listStoredConversations(directories) : [];
-        saveStoredConversations(this.services, this.agent, conversations);
+        // The daemon's own process can save its conversation before it has reported the id.
+        const headlessIds = (await this.source.listLiveConversations())
+            .filter(({ isHeadless }) => isHeadless)
+            .map(({ conversationId }) => conversationId);
+        const otherConversations = conversations.filter(({ conversationId }) => !headlessIds.includes(conversationId));
+        saveStoredConversations(this.services, this.agent, otherConversations);
     }
 
     async pollLiveConversations(): Promise<void> {
@@ -69,11 +74,14 @@ export class ConversationWatcher {
     }
 
     /** Adds what was said on the computer. A session with a driver gets that from the driver. */
-    async importHistory({ session, agent, transcript }: SessionController): Promise<void> {
-        const { conversationId, historyCursor } = this.services.sessionStore.getConversationLink(session.id);
-        if (conversationId && !agent.driver && !isTurnInProgress(session)) {
-            transcript.importHistory(await this.source.readHistory(conversationId, historyCursor));
-            transcript.endTurn();
+    async importHistory(controller: SessionController): Promise<void> {
+        const isDriven = (): boolean => controller.agent.driver !== undefined || isTurnInProgress(controller.session);
+        const { conversationId, historyCursor } = this.services.sessionStore.getConversationLink(controller.session.id);
+        const history = conversationId && !isDriven() && (await this.source.readHistory(conversationId, historyCursor));
+        // A turn may have started during the read.
+        if (history && !isDriven()) {
+            controller.transcript.importHistory(history);
+            controller.transcript.endTurn();
         }
     }
 

@@ -110,6 +110,19 @@ it('refuses a message while Claude Code has the conversation open', async () => 
     await expect(session.sendMessage('hello')).rejects.toMatchObject({ code: 'session_open_on_computer' });
 });
 
+it('starts no second writer for a Codex that is not on the shared server', async () => {
+    const { client, home, model } = await startAgentDaemon('codex', []);
+    const session = new TestSession(client);
+    await expect.poll(startAgentTerminal(home, 'codex', ['--no-daemon', 'go']).readScreen).toContain('Finished.');
+    client.reconnect();
+    await session.adoptSession();
+
+    await session.sendMessage('hello');
+
+    expect((await session.waitForState('failed')).failure).toEqual({ cause: 'open_on_computer' });
+    expect(model.requestBodies).toHaveLength(1);
+});
+
 it('shows a message from the client in the Codex terminal', async () => {
     const { session, terminal } = await raiseTerminalQuestion('codex');
     await session.chooseOption('allow');
