@@ -47,7 +47,7 @@ async function printRunningStatus({ control }: CliContext, status: DaemonStatus)
     printFinding('Name', { summary: status.computerName });
     printFinding('Fingerprint', { summary: status.fingerprint });
     printFinding('Port', describeListener(status.addresses));
-    printFinding('Discovery', describeDiscovery(status.advertiserState));
+    printFinding('Discovery', describeDiscovery(status.advertiserState, status.addresses));
     status.relays.forEach((relay) => printFinding('Remote access', describeRelay(relay)));
     if (status.relays.length === 0) {
         printFinding('Remote access', { summary: 'off; it is turned on in the app, under Computers' });

@@ -6,6 +6,7 @@ import { describeListenError } from '../transport/describeListenError';
 import type { AdvertiserState } from '../transport/mdnsAdvertiser';
 import type { Finding } from './finding';
 
+const NO_NETWORK_REMEDY = 'Connect this computer to Wi-Fi or Ethernet.';
 const LOOPBACK_HOST_PATTERN = /^(127\.|::1$|localhost$)/;
 
 /** For a daemon that is not running: whether it could listen. */
@@ -23,7 +24,7 @@ export async function checkPort(port: number, host?: string): Promise<Finding> {
 
 export function describeListener(addresses: NetworkAddress[]): Finding {
     if (addresses.length === 0) {
-        return { summary: 'this computer has no network address', remedy: 'Connect it to Wi-Fi or Ethernet.' };
+        return { summary: 'this computer has no network address', remedy: NO_NETWORK_REMEDY };
     }
     const summary = `listening at ${addresses.map(formatAddress).join(', ')}`;
     return addresses.every(({ host }) => LOOPBACK_HOST_PATTERN.test(host))
@@ -31,12 +32,15 @@ export function describeListener(addresses: NetworkAddress[]): Finding {
         : { summary };
 }
 
-export function describeDiscovery(state: AdvertiserState | 'off'): Finding {
+export function describeDiscovery(state: AdvertiserState | 'off', addresses: NetworkAddress[]): Finding {
     const remedy =
         'Connect to a network, allow Node.js to use it (UDP port 5353; "Local Network" on macOS) and restart Sidedesk. Or enter the address on your phone.';
     switch (state) {
         case 'announced':
-            return { summary: 'announced on the local network (mDNS)' };
+            // The responder also succeeds without a network, and announces when one appears.
+            return addresses.length > 0
+                ? { summary: 'announced on the local network (mDNS)' }
+                : { summary: 'waiting for a network (mDNS)', remedy: NO_NETWORK_REMEDY };
         case 'off':
             return { summary: 'off (--no-mdns), so enter the address on your phone' };
         case 'starting':
