@@ -1,9 +1,9 @@
 import { appendFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { openShell } from '@sidedesk/client/terminal/testing';
 import { startPairedDaemonProcess } from '@sidedesk/harness/daemonProcess';
 import { createTemporaryDirectory } from '@sidedesk/harness/testHome';
 import { startSession } from '@sidedesk/harness/TestSession';
+import { openShell } from '@sidedesk/harness/TestTerminal';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { executeFile } from '../system/executeFile';

@@ -1,5 +1,4 @@
 import { PairingClient } from '@sidedesk/client';
-import { openShell } from '@sidedesk/client/terminal/testing';
 import { findFreePort } from '@sidedesk/fakes/loopback';
 import { nodeClientEnvironment } from '@sidedesk/fakes/network/nodeClientEnvironment';
 import {
@@ -14,6 +13,7 @@ import { startTestDaemon } from '@sidedesk/harness/testDaemon';
 import { createTestHome } from '@sidedesk/harness/testHome';
 import { completePairing, startPairing } from '@sidedesk/harness/testPairing';
 import { startSession } from '@sidedesk/harness/TestSession';
+import { openShell } from '@sidedesk/harness/TestTerminal';
 import pino from 'pino';
 import { describe, expect, it, vi } from 'vitest';
 import { DISK_FULL_MESSAGE } from '../systemErrors';
