@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { isTurnInProgress } from '@sidedesk/protocol';
 import type { ChatAgentDefinition } from '../../agents/agentDriver';
 import type { ConversationSource, LiveConversation } from '../../agents/conversationSource';
@@ -5,7 +6,11 @@ import { resolveRealPath } from '../../system/paths';
 import type { SessionController } from '../SessionController';
 import type { SessionControllers } from '../SessionControllers';
 import type { SessionServices } from '../sessionServices';
+import { storeHistory } from '../storeHistory';
 import { saveStoredConversations } from './saveStoredConversations';
+
+/** Keeps terminals and questions responsive while a long history is stored. */
+const IMPORT_BATCH_SIZE = 300;
 
 /** Whether `conversation` may be the daemon's own process, or must wait for the end of that process's turn. */
 function isHeldByDaemon(
@@ -54,19 +59,18 @@ export class ConversationWatcher {
         }
         this.liveConversations = conversations;
 
-        const previouslyFollowed = this.followedConversations;
-        this.followedConversations = new Map();
+        const closedSessionIds = new Set(this.followedConversations.keys());
         for (const conversation of conversations) {
             const controller = this.findController(conversation);
             if (controller && !isHeldByDaemon(controller, conversation, listedAt)) {
-                const sessionId = controller.session.id;
-                this.followedConversations.set(sessionId, conversation);
-                this.followConversation(controller, conversation, previouslyFollowed.get(sessionId));
+                closedSessionIds.delete(controller.session.id);
+                await this.followConversation(controller, conversation);
             }
         }
-        for (const sessionId of previouslyFollowed.keys()) {
+        for (const sessionId of closedSessionIds) {
+            this.followedConversations.delete(sessionId);
             const controller = this.controllers.findController(sessionId);
-            if (controller && !this.followedConversations.has(sessionId)) {
+            if (controller) {
                 controller.finishSession();
                 await this.importHistory(controller);
             }
@@ -77,11 +81,20 @@ export class ConversationWatcher {
     async importHistory(controller: SessionController): Promise<void> {
         const isDriven = (): boolean => controller.agent.driver !== undefined || isTurnInProgress(controller.session);
         const { conversationId, historyCursor } = this.services.sessionStore.getConversationLink(controller.session.id);
-        const history = conversationId && !isDriven() && (await this.source.readHistory(conversationId, historyCursor));
-        // A turn may have started during the read.
-        if (history && !isDriven()) {
-            controller.transcript.importHistory(history);
-            controller.transcript.endTurn();
+        if (!conversationId || isDriven()) {
+            return;
+        }
+        const { entries, cursor } = await this.source.readHistory(conversationId, historyCursor);
+        // A turn can start during each pause. Devices are told only of the last batch, which is never a small one.
+        while (entries.length > 2 * IMPORT_BATCH_SIZE && !isDriven()) {
+            storeHistory(this.services, controller.session.id, { entries: entries.splice(0, IMPORT_BATCH_SIZE) });
+            await yieldToEventLoop();
+        }
+        if (!isDriven()) {
+            controller.transcript.importHistory({ entries, cursor });
+            if (!controller.session.externalControl) {
+                controller.transcript.endTurn();
+            }
         }
     }
 
@@ -115,11 +128,10 @@ export class ConversationWatcher {
         return isCurrent ? this.controllers.getController(session.id) : undefined;
     }
 
-    private followConversation(
-        { session, agent }: SessionController,
-        conversation: LiveConversation,
-        previous?: LiveConversation,
-    ): void {
+    private async followConversation(controller: SessionController, conversation: LiveConversation): Promise<void> {
+        const { session, agent } = controller;
+        const previous = this.followedConversations.get(session.id);
+        this.followedConversations.set(session.id, conversation);
         if (!previous) {
             agent.release();
             this.services.sessionStore.updateSession(session.id, {
@@ -127,6 +139,7 @@ export class ConversationWatcher {
                 failure: undefined,
                 externalControl: conversation.control,
             });
+            await this.importHistory(controller);
         }
         // An attachment keeps a shared conversation loaded after the user has quit, so an idle one gets none.
         if (conversation.control === 'exclusive' || (conversation.isTurnInProgress && !previous?.isTurnInProgress)) {
