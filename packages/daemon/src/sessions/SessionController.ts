@@ -2,11 +2,11 @@ import {
     type AgentFailure,
     type AgentSession,
     type ChatImage,
-    getErrorMessage,
     hasErrorCode,
     isTurnInProgress,
 } from '@sidedesk/protocol';
 import type { DriverEvent } from '../agents/agentDriver';
+import { describeError, isDiskFullError } from '../systemErrors';
 import { AgentLink } from './AgentLink';
 import { applyContentEvent } from './applyContentEvent';
 import { type AnswerSubmission, PendingQuestions } from './PendingQuestions';
@@ -15,6 +15,7 @@ import type { SessionServices } from './sessionServices';
 import { Transcript, type UserInput } from './Transcript';
 
 const DAEMON_STOPPED: AgentFailure = { cause: 'daemon_stopped', text: '' };
+const STORAGE_RETRY_DELAY_MS = 5000;
 
 interface Turn {
     startedBy: 'user' | 'agent';
@@ -26,6 +27,7 @@ export class SessionController {
     readonly agent: AgentLink;
     private readonly questions: PendingQuestions;
     private turn?: Turn;
+    private failureRetryTimer?: NodeJS.Timeout;
 
     constructor(
         private readonly sessionId: string,
@@ -89,12 +91,13 @@ export class SessionController {
         if (this.session.externalControl) {
             this.finishSession();
         } else {
-            this.failTurn(DAEMON_STOPPED);
+            this.failTurnWithRetry(DAEMON_STOPPED);
         }
     }
 
     private beginTurn(startedBy: Turn['startedBy']): Turn {
         this.turn ??= { startedBy };
+        clearTimeout(this.failureRetryTimer);
         this.agent.cancelIdleRelease();
         this.publishActivity({ isUnattended: false, isArchived: undefined, failure: undefined });
         return this.turn;
@@ -176,6 +179,7 @@ export class SessionController {
 
     /** Returns whether the turn was unattended. */
     private abandonTurn(): boolean {
+        clearTimeout(this.failureRetryTimer);
         this.agent.release();
         const isUnattended = this.closeTurn();
         this.transcript.failUnconfirmedMessages();
@@ -195,11 +199,24 @@ export class SessionController {
     }
 
     private handleError(error: unknown): void {
+        const cause = hasErrorCode(error, 'agent_not_installed') ? 'not_installed' : 'other';
+        this.failTurnWithRetry({ cause, text: describeError(error) });
+    }
+
+    /** On a full disk, tells the devices at once and stores the failure when there is space. */
+    private failTurnWithRetry(failure: AgentFailure): void {
         try {
-            const cause = hasErrorCode(error, 'agent_not_installed') ? 'not_installed' : 'other';
-            this.failTurn({ cause, text: getErrorMessage(error) });
+            this.failTurn(failure);
         } catch (storageError) {
             this.services.logger.error({ err: storageError }, 'Cannot store the failure of a session');
+            if (isDiskFullError(storageError)) {
+                const session = { ...this.session, state: 'failed', failure: { cause: failure.cause } } as const;
+                this.services.connections.broadcastEvent('session.update', session);
+                this.failureRetryTimer = setTimeout(
+                    () => this.failTurnWithRetry(failure),
+                    STORAGE_RETRY_DELAY_MS,
+                ).unref();
+            }
         }
     }
 

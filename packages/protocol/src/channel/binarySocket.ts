@@ -10,6 +10,7 @@ export const ERROR_CLOSE_CODE = 4000;
 /** Close reasons are not authenticated, so only those that change no stored state are passed on. */
 const ACCEPTED_CLOSE_REASONS: readonly ErrorCode[] = [
     ...pairingErrorCodes,
+    'disk_full',
     'rate_limited',
     'signed_out',
     'subscription_required',
