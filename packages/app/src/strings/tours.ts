@@ -11,9 +11,9 @@ export const tourStrings = {
 /** In the order in which a screen shows them. The keys are stored in `toursSeen`, so they must not change. */
 export const tourHints = {
     computerSwitcher: 'This is the computer you are working on. Tap it to switch or manage computers.',
-    agentOptions: 'Choose the tool, the folder, and how much the agent may do without asking.',
-    composerTools: 'Attach a photo, pick one of the agent’s commands, or change how much it asks.',
-    sessionMenu: 'Rename or end this session, or continue it on your computer.',
+    agentOptions: 'The mode sets how much the agent may do without asking you first.',
+    composerTools: 'Attach a photo, pick one of the agent’s commands, or change its mode and model.',
+    sessionMenu: 'Rename, archive or end this session, or continue it on your computer.',
     terminalKeys: 'Ctrl and Alt apply to the next key. Pinch the text to resize it, and hold it to copy.',
     changeFilter: 'Only staged changes are committed. Tap a file to stage single lines.',
     diffSelection: 'Tap lines to select them, or the header of a block for all of its lines.',

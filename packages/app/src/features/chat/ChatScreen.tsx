@@ -7,6 +7,7 @@ import type { SessionRoutes } from '@/features/sessions/routes';
 import { SessionLoader } from '@/features/sessions/SessionLoader';
 import { SessionOptionsButton } from '@/features/sessions/SessionOptionsButton';
 import { SessionStateBadge } from '@/features/sessions/SessionStateBadge';
+import { TourTarget } from '@/features/tours/TourTarget';
 import { getBaseName } from '@/formatting/getBaseName';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { ChatContext } from './chatContext';
@@ -25,7 +26,9 @@ function Chat({ session }: { session: AgentSession }): ReactNode {
             headerActions={
                 <>
                     <SessionStateBadge state={session.state} />
-                    <SessionOptionsButton sessionId={id} />
+                    <TourTarget hintId="sessionMenu">
+                        <SessionOptionsButton sessionId={id} />
+                    </TourTarget>
                 </>
             }
         >

@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
+import { LIST_PROPS } from '@/components/listProps';
 import { PendingState } from '@/components/PendingState';
 import { Spinner } from '@/components/Spinner';
+import { useIsScreenActive } from '@/runtime/pollingHooks';
 import { useComputer } from '@/runtime/runtimeHooks';
 import { chatStrings } from '@/strings/chat';
 import { appTheme } from '@/theme/appTheme';
@@ -31,7 +33,9 @@ export function MessageList({
 }): ReactNode {
     const { connection, cache, outbox } = useComputer();
     const [history] = useState(() => new ChatHistory(sessionId, connection, cache));
-    useEffect(() => history.followSession(), [history]);
+    // The computer takes a subscription to mean that the user is viewing the chat.
+    const isScreenActive = useIsScreenActive();
+    useEffect(() => (isScreenActive ? history.followSession() : undefined), [history, isScreenActive]);
     const { page, loadError, isSubscribing, isLoadingOlder } = useStore(history.store);
     const { rows, toggleGroup } = useChatRows(sessionId, page?.messages, isTurnInProgress);
     useEffect(() => {
@@ -64,6 +68,7 @@ export function MessageList({
     return (
         <View style={styles.list} onLayout={followOutput}>
             <FlashList
+                {...LIST_PROPS}
                 ref={listRef}
                 testID="message-list"
                 data={rows}
@@ -74,8 +79,6 @@ export function MessageList({
                 onStartReached={() => void history.loadOlderMessages()}
                 onScroll={(event) => handleScroll(event.nativeEvent)}
                 onContentSizeChange={followOutput}
-                keyboardDismissMode="interactive"
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={LIST_CONTENT_STYLE}
             />
             {isLoadingOlder && (

@@ -6,15 +6,17 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PendingState } from '@/components/PendingState';
 import { TabScreen } from '@/components/TabScreen';
+import { useAgentTerminals } from '@/features/terminal/useTerminalList';
 import { useComputer, useIsOffline } from '@/runtime/runtimeHooks';
 import { sessionStrings } from '@/strings/sessions';
-import { buildQuestionRows } from './buildAgentRows';
+import { buildPinnedRows } from './buildAgentRows';
 import { SearchableSessions } from './SearchableSessions';
 
 function AgentList(): ReactNode {
     const navigation = useNavigation();
     const overview = useStore(useComputer().overview);
-    const questionRows = useMemo(() => buildQuestionRows(overview), [overview]);
+    const hasAgentTerminals = useAgentTerminals().length > 0;
+    const pinnedRows = useMemo(() => buildPinnedRows(overview, hasAgentTerminals), [overview, hasAgentTerminals]);
     const newSessionAction: ButtonAction = {
         label: sessionStrings.newSession,
         icon: 'add',
@@ -28,7 +30,7 @@ function AgentList(): ReactNode {
     return (
         <SearchableSessions
             isArchived={false}
-            pinnedRows={questionRows}
+            pinnedRows={pinnedRows}
             emptyState={
                 <EmptyState
                     icon="chatbubbles-outline"

@@ -10,6 +10,7 @@ import { AttachPhotoButton } from '@/features/photos/AttachPhotoButton';
 import { usePhotoAttachments } from '@/features/photos/usePhotoAttachments';
 import { DirectoryPicker } from '@/features/sharing/DirectoryPicker';
 import { useOpenTerminal } from '@/features/terminal/useOpenTerminal';
+import { TourTarget } from '@/features/tours/TourTarget';
 import { abbreviatePath } from '@/formatting/abbreviatePath';
 import { useDaemonMutation } from '@/runtime/daemonHooks';
 import { useComputerRecord, useIsOffline } from '@/runtime/runtimeHooks';
@@ -86,13 +87,15 @@ export function NewSessionForm({ agents, directories, defaultAgent, defaultPath 
                             selectedId={modelId}
                             onSelect={(id) => setSettings({ ...settings, modelId: id })}
                         />
-                        <AgentOptionPicker
-                            caption={sessionStrings.mode}
-                            icon="shield-outline"
-                            options={modes}
-                            selectedId={modeId}
-                            onSelect={(id) => setSettings({ ...settings, modeId: id })}
-                        />
+                        <TourTarget hintId="agentOptions">
+                            <AgentOptionPicker
+                                caption={sessionStrings.mode}
+                                icon="shield-outline"
+                                options={modes}
+                                selectedId={modeId}
+                                onSelect={(id) => setSettings({ ...settings, modeId: id })}
+                            />
+                        </TourTarget>
                     </>
                 ) : (
                     <Button

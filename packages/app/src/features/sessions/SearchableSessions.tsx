@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { LIST_PROPS } from '@/components/listProps';
 import { PendingState } from '@/components/PendingState';
 import { SearchField } from '@/components/SearchField';
 import { Spinner } from '@/components/Spinner';
@@ -19,8 +20,6 @@ import { useFilteredSessions } from './useFilteredSessions';
 
 /** The bottom padding lets the last row scroll clear of the floating button. */
 const LIST_CONTENT_STYLE = { paddingHorizontal: appTheme.spacing.lg, paddingBottom: 72 };
-/** A new question must push the rows down, not appear above the visible area. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface SearchableSessionsProps {
     isArchived: boolean;
@@ -98,16 +97,15 @@ export function SearchableSessions({
                 renderPlaceholder()
             ) : (
                 <FlashList
+                    {...LIST_PROPS}
                     testID="session-list"
                     data={rows}
                     renderItem={renderRow}
                     keyExtractor={(row) => row.key}
                     getItemType={(row) => row.type}
                     renderScrollComponent={renderScrollView}
-                    maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
                     onEndReached={loadMoreSessions}
                     ListFooterComponent={renderFooter()}
-                    keyboardShouldPersistTaps="handled"
                     contentContainerStyle={LIST_CONTENT_STYLE}
                 />
             )}

@@ -5,6 +5,7 @@ import type { SessionOverview } from './sessionOverview';
 export type AgentRow = { key: string } & (
     | { type: 'caption'; text: string }
     | { type: 'question'; question: Question; session: AgentSession }
+    | { type: 'terminals' }
     | { type: 'directory'; path: string; branch: string | null }
     | { type: 'session'; session: AgentSession; isLast: boolean }
 );
@@ -24,7 +25,7 @@ function addCaption(text: string, rows: AgentRow[]): AgentRow[] {
 }
 
 /** Oldest first, so that a card stays where it is when it is answered elsewhere. */
-export function buildQuestionRows({ sessions, pendingQuestions, answeredQuestions }: SessionOverview): AgentRow[] {
+function buildQuestionRows({ sessions, pendingQuestions, answeredQuestions }: SessionOverview): AgentRow[] {
     const questions = [...answeredQuestions, ...pendingQuestions].sort(
         (first, second) => first.createdAt - second.createdAt,
     );
@@ -36,6 +37,12 @@ export function buildQuestionRows({ sessions, pendingQuestions, answeredQuestion
         pendingQuestions.length > 0 ? sessionStrings.needsAnswer : sessionStrings.justAnswered,
         questionRows,
     );
+}
+
+/** The rows above the sessions: questions, then the agents that run in a terminal. */
+export function buildPinnedRows(overview: SessionOverview, hasAgentTerminals: boolean): AgentRow[] {
+    const questionRows = buildQuestionRows(overview);
+    return hasAgentTerminals ? [...questionRows, { type: 'terminals', key: 'terminals' }] : questionRows;
 }
 
 /** The sessions of each directory. `sessions` is ordered by most recent activity. */

@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { AttachPhotoButton } from '@/features/photos/AttachPhotoButton';
 import { useAgentOptions } from '@/features/sessions/useAgentOptions';
+import { TourTarget } from '@/features/tours/TourTarget';
 import { useDaemonMutation } from '@/runtime/daemonHooks';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { chatStrings } from '@/strings/chat';
@@ -57,13 +58,13 @@ export function ChatComposer({ session, question }: ChatComposerProps): ReactNod
             onChangeText={changeText}
             onSend={sendDraft}
             tools={
-                <>
+                <TourTarget hintId="composerTools" style={styles.tools}>
                     {!takesOnlyAnswers && <AttachPhotoButton attachments={attachments} />}
                     {!question && <CommandButton text={text} commands={options.commands} onChangeText={changeText} />}
                     {!question && !session.externalControl && (
                         <SessionSettingsButton session={session} options={options} />
                     )}
-                </>
+                </TourTarget>
             }
             actions={
                 isTurnInProgress(session) &&
@@ -82,5 +83,6 @@ export function ChatComposer({ session, question }: ChatComposerProps): ReactNod
 }
 
 const styles = StyleSheet.create((theme) => ({
+    tools: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
     notice: { paddingHorizontal: theme.spacing.md, paddingVertical: theme.spacing.sm },
 }));
