@@ -1,10 +1,12 @@
 /** The entry point of the browser preview. */
 import '@/theme/configureTheme';
 import { createFakeServices } from '@sidedesk/fakes/app/createFakeServices';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { expoCrypto } from '@/platform/expoCrypto';
 import { registerApp } from '@/registerApp';
 import type { DiscoveredComputer } from '@/services';
 import { IframeHtmlView } from './IframeHtmlView';
+import { SidePanelLayout } from './SidePanelLayout';
 
 const fakeServices = createFakeServices({
     storage: localStorage,
@@ -26,4 +28,13 @@ Object.assign(globalThis, { fakeServices });
 // The end-to-end tests share one build, and each stores the address of its own server.
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? localStorage.getItem('serverUrl') ?? undefined;
 
-registerApp({ ...fakeServices, serverUrl, HtmlView: IframeHtmlView });
+function PanelLayout({ children }: PropsWithChildren): ReactNode {
+    return (
+        <SidePanelLayout services={fakeServices} serverUrl={serverUrl}>
+            {children}
+        </SidePanelLayout>
+    );
+}
+
+const hasPanel = new URLSearchParams(location.search).has('panel');
+registerApp({ ...fakeServices, serverUrl, HtmlView: IframeHtmlView }, hasPanel ? PanelLayout : undefined);

@@ -91,6 +91,7 @@ async function startStack(isOnLan: boolean): Promise<void> {
     console.log('Building the preview. The first time takes about a minute.');
     await Promise.all([buildPreviewBundle(preview), deviceMetro.fetchWhenReady('/status')]);
     console.log(`\nPreview in a browser           ${preview.url}`);
+    console.log(`With watch and notifications   ${preview.url}/?panel`);
     console.log(`Metro for a development build  ${deviceMetro.url}`);
     console.log(`Server                         ${server.url} (sign-in codes are printed here)`);
     console.log(`State and logs                 ${DEV_STATE_DIRECTORY}`);

@@ -2,8 +2,11 @@ import type { ClientEnvironment, FetchFunction, Unsubscribe } from '@sidedesk/cl
 import type { NetworkAddress } from '@sidedesk/protocol';
 import type { ComponentType } from 'react';
 import type { HtmlViewProps } from './features/files/htmlView';
+import type { ForegroundService, Notifier, UnlockPrompt } from './features/notifications/notifier';
+import type { Push } from './features/notifications/push';
 import type { PhotoPicker } from './features/photos/photoPicker';
 import type { Billing } from './features/subscription/billing';
+import type { WatchBridge } from './features/watch/watchBridge';
 
 export interface KeyValueStorage {
     getItem(key: string): Promise<string | null>;
@@ -54,6 +57,14 @@ export interface AppServices extends ClientEnvironment {
     openCacheStorage: (encryptionKey: string) => CacheStorage;
     discovery: Discovery;
     lifecycle: AppLifecycle;
+    notifier: Notifier;
+    push: Push;
+    /** Android only. */
+    foregroundService?: ForegroundService;
+    /** iOS only. */
+    watchBridge?: WatchBridge;
+    /** Resolves with whether the user passed the system's biometric or passcode prompt. */
+    authenticateUser: (prompt: UnlockPrompt) => Promise<boolean>;
     photoPicker: PhotoPicker;
     HtmlView: ComponentType<HtmlViewProps>;
     clipboard: { readText: () => Promise<string>; writeText: (text: string) => Promise<unknown> };

@@ -36,7 +36,11 @@ export type Unsubscribe = () => void;
 /** The connection to one paired computer. It reconnects until `stop` is called. */
 export class ComputerConnection {
     private status: ConnectionStatus = 'stopped';
-    private readonly lifecycleEmitter = new EventEmitter<{ status: [ConnectionStatus]; hello: [HelloResult] }>();
+    private readonly lifecycleEmitter = new EventEmitter<{
+        status: [ConnectionStatus];
+        hello: [HelloResult];
+        attemptEnd: [];
+    }>();
     private readonly daemonEventEmitter = new EventEmitter();
     private readonly pendingRequests = new PendingRequests();
     private attempt?: ConnectionAttempt;
@@ -72,6 +76,11 @@ export class ComputerConnection {
         }
     }
 
+    /** Resolves when the next attempt or handover has succeeded or failed, or the connection is stopped. */
+    waitForAttemptEnd(): Promise<void> {
+        return new Promise((resolve) => this.lifecycleEmitter.once('attemptEnd', resolve));
+    }
+
     stop(): void {
         this.closeAttempt();
         this.pendingRequests.rejectAll();
@@ -81,7 +90,7 @@ export class ComputerConnection {
     /** Waits while the status is `connecting`. If it is then not `connected`, rejects with `unreachable` and sends nothing. */
     async sendRequest<Name extends MethodName>(name: Name, params: MethodParams<Name>): Promise<MethodResult<Name>> {
         if (this.status === 'connecting') {
-            await new Promise((resolve) => this.lifecycleEmitter.once('status', resolve));
+            await this.waitForAttemptEnd();
         }
         const channel = this.attempt?.active?.channel;
         if (!channel) {
@@ -177,6 +186,9 @@ export class ComputerConnection {
         if (status !== this.status) {
             this.status = status;
             this.lifecycleEmitter.emit('status', status);
+        }
+        if (this.status !== 'connecting') {
+            this.lifecycleEmitter.emit('attemptEnd');
         }
     }
 }

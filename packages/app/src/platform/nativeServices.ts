@@ -2,14 +2,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { serverUrlSchema } from '@sidedesk/protocol';
 import * as Clipboard from 'expo-clipboard';
 import * as Device from 'expo-device';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
+import { unavailablePush } from '@/features/notifications/push';
 import { unavailableBilling } from '@/features/subscription/billing';
 import type { AppServices } from '@/services';
+import { authenticateUser } from './authenticateUser';
 import { expoCrypto } from './expoCrypto';
 import { NativeHtmlView } from './NativeHtmlView';
 import { nativeLifecycle } from './nativeLifecycle';
 import { nativePhotoPicker } from './nativePhotoPicker';
+import { createNativeWatchBridge } from './nativeWatchBridge';
+import { createAndroidForegroundService } from './notifee/androidNotifications';
+import { createNotifeeNotifier } from './notifee/notifeeNotifier';
 import { secureStorage } from './secureStorage';
 import { zeroconfDiscovery } from './zeroconfDiscovery';
 
@@ -32,6 +37,11 @@ export function createNativeServices(): AppServices {
         openCacheStorage: (encryptionKey) => createMMKV({ id: 'cache', encryptionKey, encryptionType: 'AES-256' }),
         discovery: zeroconfDiscovery,
         lifecycle: nativeLifecycle,
+        notifier: createNotifeeNotifier(),
+        push: unavailablePush,
+        foregroundService: Platform.OS === 'android' ? createAndroidForegroundService() : undefined,
+        watchBridge: createNativeWatchBridge(),
+        authenticateUser,
         photoPicker: nativePhotoPicker,
         HtmlView: NativeHtmlView,
         clipboard: { readText: () => Clipboard.getStringAsync(), writeText: (text) => Clipboard.setStringAsync(text) },

@@ -1,5 +1,5 @@
 import { type CompletedPairing, type PairingKeys, revokePairing } from '@sidedesk/client';
-import type { NetworkAddress } from '@sidedesk/protocol';
+import { isTurnInProgress, type NetworkAddress } from '@sidedesk/protocol';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import type { AppServices, CacheStorage } from '@/services';
@@ -21,6 +21,9 @@ export interface ComputerRegistryState {
 export class ComputerRegistry {
     readonly store = createStore<ComputerRegistryState>(() => ({ loadState: 'loading', computers: [] }));
     private readonly storage: PairingStorage;
+    private readonly readyPromise = new Promise<void>((resolve) => {
+        this.store.subscribe(({ loadState }) => loadState === 'ready' && resolve());
+    });
     private cacheStorage?: CacheStorage;
     private loadPromise?: Promise<void>;
 
@@ -42,6 +45,41 @@ export class ComputerRegistry {
         return this.store.getState().computers;
     }
 
+    findComputer(fingerprint: string): PairedComputer | undefined {
+        return this.listComputers().find((computer) => computer.fingerprint === fingerprint);
+    }
+
+    /** Whether an agent is working, or waiting for an answer, on a connected computer. */
+    hasTurnInProgress(): boolean {
+        return this.listComputers().some(
+            ({ connection, overview }) =>
+                connection.getStatus() === 'connected' && overview.getState().sessions.some(isTurnInProgress),
+        );
+    }
+
+    /** Called for each computer that is loaded or paired from now on, before it connects. */
+    onComputerAdded(listener: (computer: PairedComputer) => void): void {
+        this.store.subscribe(({ computers }, previousState) => {
+            computers.filter((computer) => !previousState.computers.includes(computer)).forEach(listener);
+        });
+    }
+
+    /** Called before the computer's cache is deleted. */
+    onComputerRemoved(listener: (computer: PairedComputer) => void): void {
+        this.store.subscribe((_state, previousState) => {
+            previousState.computers.filter(({ fingerprint }) => !this.findComputer(fingerprint)).forEach(listener);
+        });
+    }
+
+    /** Called when the computers, or the status, sessions or questions of one, change. Subscribe before `load`. */
+    onActivityChange(listener: () => void): void {
+        this.store.subscribe(listener);
+        this.onComputerAdded(({ connection, overview }) => {
+            connection.onStatusChange(listener);
+            overview.subscribe(listener);
+        });
+    }
+
     /** Loads the pairings once and connects. After a failure, as with a locked keychain, the next call tries again. */
     load(): Promise<void> {
         this.loadPromise ??= this.restoreComputers().catch(() => {
@@ -49,6 +87,11 @@ export class ComputerRegistry {
             this.store.setState({ loadState: 'failed' });
         });
         return this.loadPromise;
+    }
+
+    /** Unlike `load`, keeps waiting after a failure until a later `load` succeeds. */
+    waitUntilLoaded(): Promise<void> {
+        return this.readyPromise;
     }
 
     /** Whether the plan permits pairing with the computer of `fingerprint`, or with a new one when it is omitted. */
@@ -68,7 +111,7 @@ export class ComputerRegistry {
         await this.storage.writeKeys(fingerprint, keys);
         await this.storage.writeRelayGrant(fingerprint, undefined);
         const computer = await this.createComputer(record, keys);
-        const replacedComputer = this.listComputers().find((candidate) => candidate.fingerprint === fingerprint);
+        const replacedComputer = this.findComputer(fingerprint);
         if (replacedComputer) {
             void revokePairing(replacedComputer.connection);
         }

@@ -1,5 +1,5 @@
 import { ComputerConnection, type PairingKeys, type RelayRoute, type Unsubscribe } from '@sidedesk/client';
-import { formatAddress, type HelloResult, type NetworkAddress } from '@sidedesk/protocol';
+import { formatAddress, type HelloResult, type NetworkAddress, ProtocolError, type Question } from '@sidedesk/protocol';
 import { createStore, type StoreApi } from 'zustand';
 import { Outbox } from '@/features/chat/Outbox';
 import { createSessionOverview, type SessionOverview } from '@/features/sessions/sessionOverview';
@@ -54,11 +54,43 @@ export class PairedComputer {
         this.connection.onStatusChange(() => this.updateScan());
     }
 
-    handleForegroundChange(isForeground: boolean): void {
-        if (!isForeground) {
-            this.cache.flushSnapshots();
-        } else if (this.connection.getStatus() !== 'stopped') {
+    /** Reconnects at once if necessary, unless the connection is stopped because the plan does not cover it. */
+    resumeConnection(): void {
+        if (this.connection.getStatus() !== 'stopped') {
             this.connection.connect();
+        }
+    }
+
+    /** Like `resumeConnection`, and rejects unless that attempt succeeds. */
+    async ensureConnected(): Promise<void> {
+        if (this.connection.getStatus() === 'stopped') {
+            throw new ProtocolError('subscription_required', 'The plan does not cover this computer');
+        }
+        this.connection.connect();
+        if (this.connection.getStatus() !== 'connected') {
+            await this.connection.waitForAttemptEnd();
+        }
+        const status = this.connection.getStatus();
+        if (status !== 'connected') {
+            throw new ProtocolError('unreachable', `The connection attempt ended with the status "${status}"`);
+        }
+    }
+
+    /** Connects first, so that the result is the daemon's state and not the cache's. */
+    async fetchPendingQuestion(questionId: string): Promise<Question> {
+        await this.ensureConnected();
+        const question = this.overview.getState().pendingQuestions.find(({ id }) => id === questionId);
+        if (!question) {
+            throw new ProtocolError('question_not_pending', `questionId "${questionId}" is not pending`);
+        }
+        return question;
+    }
+
+    handleForegroundChange(isForeground: boolean): void {
+        if (isForeground) {
+            this.resumeConnection();
+        } else {
+            this.cache.flushSnapshots();
         }
         this.updateScan();
     }

@@ -1,3 +1,4 @@
+import { alertKindSchema } from '@sidedesk/protocol';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { KeyValueStorage } from '@/services';
@@ -10,6 +11,15 @@ const preferenceValuesSchema = z.object({
     /** The fingerprint of the selected computer. */
     activeComputerId: z.string().optional(),
     toursSeen: z.array(z.string()).default([]),
+    /** The alerts that the user is notified of. */
+    alertKinds: z.array(alertKindSchema).default(alertKindSchema.options),
+    /** Present while push notifications are on. */
+    pushToken: z.string().optional(),
+    /** Whether to run Android's foreground service while an agent works. */
+    shouldStayConnected: z.boolean().default(false),
+    hasRequestedNotifications: z.boolean().default(false),
+    /** The notifications whose tap or action was handled, newest first. */
+    handledNotificationIds: z.array(z.string()).default([]),
 });
 export type PreferenceValues = z.infer<typeof preferenceValuesSchema>;
 

@@ -1,17 +1,24 @@
 import { ServerClient } from '@sidedesk/client';
 import { QueryClient } from '@tanstack/react-query';
+import { createNotifications, type Notifications } from '@/features/notifications/createNotifications';
+import { serveWatch } from '@/features/watch/serveWatch';
 import type { AppServices } from '@/services';
 import { Account } from './Account';
 import { ComputerRegistry } from './ComputerRegistry';
 import { Preferences } from './Preferences';
 
-/** The app's state and connections, which live as long as the process. */
-export interface AppRuntime {
+/** What the features that run without a screen are built on. */
+export interface CoreRuntime {
     services: AppServices;
     queryClient: QueryClient;
     preferences: Preferences;
     account: Account;
     computers: ComputerRegistry;
+}
+
+/** The app's state and connections, which live as long as the process. */
+export interface AppRuntime extends CoreRuntime {
+    notifications: Notifications;
 }
 
 export function createAppRuntime(services: AppServices): AppRuntime {
@@ -23,8 +30,14 @@ export function createAppRuntime(services: AppServices): AppRuntime {
         },
     });
     const preferences = new Preferences(services.preferenceStorage);
-    const account = new Account(services, new ServerClient(services.fetch, services.serverUrl));
+    const server = new ServerClient(services.fetch, services.serverUrl);
+    const account = new Account(services, server);
     const computers = new ComputerRegistry(services, queryClient, preferences, account);
+    const coreRuntime = { services, queryClient, preferences, account, computers };
+    const notifications = createNotifications(coreRuntime, server);
+    if (services.watchBridge) {
+        serveWatch(services.watchBridge, computers);
+    }
     void computers.load();
 
     services.lifecycle.onForegroundChange((isForeground) => {
@@ -37,5 +50,5 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     services.lifecycle.onNetworkChange(() => {
         computers.listComputers().forEach((computer) => computer.handleNetworkChange());
     });
-    return { services, queryClient, preferences, account, computers };
+    return { ...coreRuntime, notifications };
 }

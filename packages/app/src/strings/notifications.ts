@@ -14,7 +14,6 @@ export const notificationStrings = {
     unlockPrompts: { allow: 'Unlock to allow this', deny: 'Unlock to deny this', reply: 'Unlock to send your reply' },
 
     answerFailedTitle: 'Answer not delivered',
-    unlockFailed: 'Answering from a notification needs your passcode, face or fingerprint.',
     replyKept: 'Your reply is kept in the chat.',
     acknowledge: 'OK',
 };
@@ -33,6 +32,7 @@ export const notificationSettingStrings = {
     backgroundCaption: 'When the app is not open',
     push: 'Push notifications',
     pushDescription: 'Sent through the Sidedesk server',
+    pushOffline: 'Connect to your computer to turn this on',
     pushUnavailable: 'Not available in this version of the app',
     pushConsentTitle: 'Turn on push notifications?',
     pushConsentDescription:
@@ -41,7 +41,7 @@ export const notificationSettingStrings = {
         'topic, a command or a file. You need no account.',
     stayConnected: 'Stay connected',
     stayConnectedDescription: 'While an agent works. Needs no server, but uses more battery',
-    backgroundWarning: 'For now, notifications stop a few seconds after you leave the app.',
+    backgroundWarning: 'With these settings, notifications stop a few seconds after you leave the app.',
     sendTest: 'Send a test notification',
     testSent: 'Sent. If nothing appeared, check Focus or Do Not Disturb.',
     testTitle: 'Notifications work',
@@ -52,4 +52,5 @@ export const notificationSettingStrings = {
 export const notificationErrorStrings = {
     push_unavailable: 'Push notifications are not available right now.',
     unknown_push_handle: 'Push notifications have expired. Turn them off and on again.',
+    unlock_failed: 'Answering from a notification needs your passcode, face or fingerprint.',
 };

@@ -4,7 +4,7 @@ import { serverUrlSchema, tokenSchema } from './account';
 
 const MAX_PUSH_TOKEN_LENGTH = 4096;
 
-export const notificationErrorCodes = ['push_unavailable', 'unknown_push_handle'] as const;
+export const notificationErrorCodes = ['push_unavailable', 'unknown_push_handle', 'unlock_failed'] as const;
 
 export const alertKindSchema = z.enum(['question', 'failed', 'finished']);
 export type AlertKind = z.infer<typeof alertKindSchema>;

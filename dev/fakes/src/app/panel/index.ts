@@ -1,0 +1,2 @@
+export { FakeNotificationTray } from './FakeNotificationTray';
+export { FakeWatch } from './FakeWatch';
