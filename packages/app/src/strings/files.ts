@@ -1,3 +1,5 @@
+import { formatInteger } from '@/formatting/formatCount';
+
 export const fileStrings = {
     title: 'Files',
     search: 'Search by file name',
@@ -6,7 +8,7 @@ export const fileStrings = {
     searchTruncated: 'There may be more matches. Type more of the name, or hold a folder to search only there.',
     emptyFolder: 'Empty folder',
     folderHint: 'Hold to open this folder on its own',
-    formatShowMore: (count: number): string => `Show more (${count.toLocaleString('en-US')} left)`,
+    formatShowMore: (count: number): string => `Show more (${formatInteger(count)} left)`,
     refresh: 'Refresh',
     copyPath: 'Copy path',
     pathCopied: 'Path copied',
@@ -14,7 +16,6 @@ export const fileStrings = {
     preview: 'Preview',
     source: 'Source',
     pageLabel: 'File preview',
-    notSharedDescription: 'This is outside your shared folders. To see it, run “sidedesk share add” on your computer.',
     emptyFileTitle: 'This file is empty',
     formatTruncation: {
         head: (shownSize: string, totalSize: string): string => `Showing the first ${shownSize} of ${totalSize}.`,

@@ -7,20 +7,17 @@ import {
     type GitPushResult,
     MAX_DIFF_FILE_MIB,
 } from '@sidedesk/protocol';
-
-function formatCount(count: number, noun: string): string {
-    return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { formatCount, formatInteger } from '@/formatting/formatCount';
 
 export const gitStrings = {
     title: 'Git',
     done: 'Done',
     emptyTitle: 'No repositories',
     emptyDescription: 'None of your shared folders holds a Git repository. Share one with “sidedesk share add”.',
-    searchAgain: 'Look again',
+    checkAgain: 'Check again',
     repositoryLimit: 'Your shared folders are too large to search fully. Share a repository directly to see it here.',
     unreadable: 'Git cannot read this repository',
-    formatChangedFiles: (count: number): string => `${count.toLocaleString('en-US')} changed`,
+    formatChangedFiles: (count: number): string => `${formatInteger(count)} changed`,
     clean: 'Clean',
     formatDetached: (commitId: string): string => `Detached at ${commitId}`,
     noCommits: 'No commits yet',
@@ -52,7 +49,7 @@ export const gitStrings = {
     formatShowMore: (count: number): string => `Show more (${formatCount(count, 'file')} left)`,
     formatUnlistedFiles: (count: number): string => `${formatCount(count, 'more file')} cannot be listed here.`,
     formatConflicts: (count: number): string =>
-        `Conflicts in ${formatCount(count, 'file')}. Edit each one, then mark it resolved.`,
+        `Conflicts in ${formatCount(count, 'file')}. Edit ${count === 1 ? 'it' : 'each one'}, then mark it resolved.`,
     formatUnsharedStaged: (count: number): string =>
         `${formatCount(count, 'file')} outside your shared folders ${count === 1 ? 'is' : 'are'} staged. ` +
         'Commit or unstage on your computer first.',

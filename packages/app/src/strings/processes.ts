@@ -4,7 +4,7 @@ export const processStrings = {
     devServersCaption: 'Dev servers',
     listenersCaption: 'Listening on a port',
     otherProcessesCaption: 'Other processes',
-    noMatchTitle: 'Nothing matches',
+    noMatchTitle: 'No matching processes',
     noMatchDescription: 'Try part of a name or command, a port or a PID.',
     formatProcessLimit: (count: number): string =>
         `Only ${count} processes are listed: those with a port and the busiest of the rest.`,

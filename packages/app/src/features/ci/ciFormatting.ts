@@ -2,17 +2,8 @@ import type { Pipeline } from '@sidedesk/protocol';
 import { ciStrings } from '@/strings/ci';
 import { commonStrings } from '@/strings/common';
 
-/** Shortens a git hash. Another version control system's revision, such as a number, stays whole. */
-export function abbreviateCommit(commit: string): string {
-    return /^[\da-f]{40,}$/.test(commit) ? commit.slice(0, 7) : commit;
-}
-
 export function formatPipelineNumber({ number }: Pipeline): string | undefined {
     return number === null ? undefined : ciStrings.formatNumber(number);
-}
-
-export function joinDetails(...details: (string | null | undefined)[]): string | undefined {
-    return details.filter(Boolean).join(' · ') || undefined;
 }
 
 /** `42s`, `1m 34s` or `2h 5m`. */

@@ -1,6 +1,4 @@
-import { hasErrorCode, type MethodName } from '@sidedesk/protocol';
-import { useQueryClient } from '@tanstack/react-query';
-import { useComputer } from '@/runtime/runtimeHooks';
+import { hasErrorCode } from '@sidedesk/protocol';
 
 export const LIST_POLL_INTERVAL_MS = 10_000;
 export const DETAIL_POLL_INTERVAL_MS = 5000;
@@ -15,12 +13,4 @@ export interface ProviderQuery<Data> {
 /** The last result stays visible while a provider fails, but not after the computer stops sharing the project. */
 export function getVisibleData<Data>({ data, error }: ProviderQuery<Data>): Data | undefined {
     return hasErrorCode(error, 'not_shared') ? undefined : data;
-}
-
-/** Returns a function that reloads the visible queries of the given methods. */
-export function useRefetchQueries(): (...names: MethodName[]) => Promise<unknown> {
-    const queryClient = useQueryClient();
-    const { fingerprint } = useComputer();
-    return (...names) =>
-        Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: [fingerprint, name] })));
 }

@@ -1,14 +1,14 @@
 import type { FileTextPart } from '@sidedesk/protocol';
 import { type ReactNode, useState } from 'react';
-import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { StackScreen } from '@/components/StackScreen';
+import { NotSharedState } from '@/features/sharing/NotSharedState';
 import { abbreviatePath } from '@/formatting/abbreviatePath';
 import { getBaseName } from '@/formatting/getBaseName';
+import { joinDetails } from '@/formatting/joinDetails';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { useComputerRecord, useIsOffline } from '@/runtime/runtimeHooks';
-import { errorStrings } from '@/strings/errors';
 import { fileStrings } from '@/strings/files';
 import { formatByteCount } from './formatByteCount';
 import { CopyPathButton } from './preview/CopyPathButton';
@@ -26,7 +26,7 @@ function FileView({ path }: { path: string }): ReactNode {
     return (
         <StackScreen
             title={getBaseName(path)}
-            subtitle={file ? `${formatByteCount(file.byteCount)} · ${displayPath}` : displayPath}
+            subtitle={joinDetails(file && formatByteCount(file.byteCount), displayPath)}
             headerActions={
                 <>
                     <CopyPathButton path={path} />
@@ -47,11 +47,7 @@ function FileView({ path }: { path: string }): ReactNode {
                     preview ? (
                         <FileContent preview={preview} onSelectTextPart={setTextPart} onRefresh={refreshPreview} />
                     ) : (
-                        <EmptyState
-                            icon="lock-closed-outline"
-                            title={errorStrings.not_shared}
-                            description={fileStrings.notSharedDescription}
-                        />
+                        <NotSharedState />
                     )
                 }
             </QueryContent>

@@ -3,9 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
+import { NotSharedState } from '@/features/sharing/NotSharedState';
 import { commonStrings } from '@/strings/common';
 import { errorStrings } from '@/strings/errors';
-import { sharingStrings } from '@/strings/sharing';
 
 interface GitQueryContentProps<Data> {
     query: UseQueryResult<Data>;
@@ -15,8 +15,7 @@ interface GitQueryContentProps<Data> {
 /** Like `QueryContent`, with git's own message when git failed and a way forward when the path is not shared. */
 export function GitQueryContent<Data>({ query, children }: GitQueryContentProps<Data>): ReactNode {
     if (hasErrorCode(query.error, 'not_shared')) {
-        const description = sharingStrings.noFolderDescription;
-        return <EmptyState icon="lock-closed-outline" title={errorStrings.not_shared} description={description} />;
+        return <NotSharedState />;
     }
     if (hasErrorCode(query.error, 'git_failed')) {
         return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { gitStrings } from '@/strings/git';
 import type { FileListPaging } from './useFileListQuery';
@@ -8,7 +8,7 @@ import type { FileListPaging } from './useFileListQuery';
 export function MoreFilesRow({ fileCount, paging }: { fileCount: number; paging: FileListPaging }): ReactNode {
     const isOffline = useIsOffline();
     if (!paging.canShowMore) {
-        return <Banner tone="neutral" message={gitStrings.formatUnlistedFiles(fileCount)} />;
+        return <Footnote text={gitStrings.formatUnlistedFiles(fileCount)} />;
     }
     return (
         <Button

@@ -1,11 +1,6 @@
 import type { BranchStatus, CommitSummary, PushDestination } from '@sidedesk/protocol';
+import { abbreviateCommitId } from '@/formatting/abbreviateCommitId';
 import { gitStrings } from '@/strings/git';
-
-const SHORT_COMMIT_ID_LENGTH = 7;
-
-export function abbreviateCommitId(commitId: string): string {
-    return commitId.slice(0, SHORT_COMMIT_ID_LENGTH);
-}
 
 export function formatBranchName({ name, commitId }: BranchStatus): string {
     return name ?? gitStrings.formatDetached(abbreviateCommitId(commitId ?? ''));

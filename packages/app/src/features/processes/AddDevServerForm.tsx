@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { SharedDirectory } from '@sidedesk/protocol';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { ActionBar } from '@/components/ActionBar';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
 import { ScrollContent } from '@/components/ScrollContent';
 import { DirectoryPicker } from '@/features/sharing/DirectoryPicker';
 import { revealHiddenCharacters } from '@/formatting/revealHiddenCharacters';
@@ -37,6 +37,16 @@ export function AddDevServerForm({ directories, defaultPath }: AddDevServerFormP
         navigation.dispatch(StackActions.replace('DevServer', { devServerId }));
     }
 
+    const notice = (
+        <>
+            {saveMutation.error && <Banner message={describeError(saveMutation.error)} />}
+            {selectedScript && (
+                <AppText variant="code" color="secondaryText" numberOfLines={2} isCentered>
+                    {revealHiddenCharacters(selectedScript.command)}
+                </AppText>
+            )}
+        </>
+    );
     return (
         <>
             <ScrollContent>
@@ -46,17 +56,9 @@ export function AddDevServerForm({ directories, defaultPath }: AddDevServerFormP
                     onSelect={setWorkingDirectory}
                 />
                 <ScriptChoices query={scriptQuery} selectedName={scriptName} onSelect={setScriptName} />
-                <AppText variant="metadata" color="tertiaryText">
-                    {processStrings.otherCommandHint}
-                </AppText>
+                <Footnote text={processStrings.otherCommandHint} />
             </ScrollContent>
-            <View style={styles.footer}>
-                {saveMutation.error && <Banner message={describeError(saveMutation.error)} />}
-                {selectedScript && (
-                    <AppText variant="code" color="secondaryText" numberOfLines={2} isCentered>
-                        {revealHiddenCharacters(selectedScript.command)}
-                    </AppText>
-                )}
+            <ActionBar notice={notice}>
                 <Button
                     icon="play-outline"
                     label={processStrings.saveAndStart}
@@ -64,17 +66,7 @@ export function AddDevServerForm({ directories, defaultPath }: AddDevServerFormP
                     isDisabled={isOffline || !selectedScript}
                     onPress={() => saveMutation.mutate({ workingDirectory, scriptName }, { onSuccess: openDevServer })}
                 />
-            </View>
+            </ActionBar>
         </>
     );
 }
-
-const styles = StyleSheet.create((theme) => ({
-    footer: {
-        width: '100%',
-        maxWidth: theme.maxContentWidth,
-        alignSelf: 'center',
-        gap: theme.spacing.sm,
-        padding: theme.spacing.lg,
-    },
-}));

@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { CodeBox } from '@/components/CodeBox';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { revealHiddenCharacters } from '@/formatting/revealHiddenCharacters';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { describeError } from '@/strings/errors';
 import { processStrings } from '@/strings/processes';
+import { CommandCard } from './CommandCard';
 import { useProcessMutation } from './processHooks';
 
 export function DevServerActions({ devServer }: { devServer: DevServer }): ReactNode {
@@ -47,7 +46,7 @@ export function DevServerActions({ devServer }: { devServer: DevServer }): React
                 )}
                 <Button
                     variant={status.state === 'running' ? 'secondary' : 'primary'}
-                    icon={isFirstStart ? 'play-outline' : 'refresh'}
+                    icon={isFirstStart ? 'play-outline' : 'refresh-outline'}
                     label={isFirstStart ? processStrings.start : processStrings.restart}
                     isPending={restartMutation.isPending}
                     isDisabled={isOffline}
@@ -68,7 +67,7 @@ export function DevServerActions({ devServer }: { devServer: DevServer }): React
                     onPress: confirmStop,
                 }}
             >
-                <CodeBox>{revealHiddenCharacters(command)}</CodeBox>
+                <CommandCard command={command} />
                 {stopMutation.error && <Banner message={describeError(stopMutation.error)} />}
             </ConfirmSheet>
         </View>

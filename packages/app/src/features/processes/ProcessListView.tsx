@@ -1,20 +1,16 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { MAX_PROCESS_COUNT, type ProcessInfo, type ProcessList } from '@sidedesk/protocol';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
-import { AppText } from '@/components/AppText';
+import { CardList } from '@/components/CardList';
 import { CardSegment } from '@/components/CardSegment';
 import { EmptyState } from '@/components/EmptyState';
+import { Footnote } from '@/components/Footnote';
 import { SectionCaption } from '@/components/SectionCaption';
 import { processStrings } from '@/strings/processes';
-import { appTheme } from '@/theme/appTheme';
 import { buildProcessRows, type ProcessListRow } from './buildProcessRows';
 import { DevServerSection } from './DevServerSection';
 import { ProcessRow } from './ProcessRow';
 import { searchProcessList } from './searchProcessList';
-
-const LIST_CONTENT_STYLE = { paddingHorizontal: appTheme.spacing.lg, paddingBottom: appTheme.spacing.lg };
-/** Rows change order with their CPU usage, so anchoring to one would scroll the list on each refresh. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface ProcessListViewProps {
     processList: ProcessList;
@@ -56,7 +52,7 @@ export function ProcessListView({ processList, searchText, onSelectProcess }: Pr
         );
     }
     return (
-        <FlashList
+        <CardList
             ref={listRef}
             data={rows}
             renderItem={({ item }) => renderRow(item)}
@@ -65,13 +61,9 @@ export function ProcessListView({ processList, searchText, onSelectProcess }: Pr
             ListHeaderComponent={hasDevServerSection ? <DevServerSection devServers={devServers} /> : null}
             ListFooterComponent={
                 processList.isTruncated ? (
-                    <AppText color="tertiaryText">{processStrings.formatProcessLimit(MAX_PROCESS_COUNT)}</AppText>
+                    <Footnote text={processStrings.formatProcessLimit(MAX_PROCESS_COUNT)} />
                 ) : null
             }
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-            keyboardShouldPersistTaps="handled"
-            indicatorStyle="white"
-            contentContainerStyle={LIST_CONTENT_STYLE}
         />
     );
 }

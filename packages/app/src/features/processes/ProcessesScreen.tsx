@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ProcessInfo } from '@sidedesk/protocol';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { SearchField } from '@/components/SearchField';
+import { SearchHeader } from '@/components/SearchHeader';
 import { StackScreen } from '@/components/StackScreen';
 import { TourTarget } from '@/features/tours/TourTarget';
 import { usePolledQuery } from '@/runtime/pollingHooks';
@@ -54,31 +53,22 @@ export function ProcessesScreen(): ReactNode {
                 </TourTarget>
             }
         >
-            <View style={styles.column}>
-                <View style={styles.controls}>
-                    <SearchField label={processStrings.search} text={searchText} onChangeText={setSearchText} />
-                    {prompt?.state === 'stopped' && (
-                        <Banner
-                            tone="success"
-                            icon="checkmark-circle-outline"
-                            message={processStrings.formatProcessStopped(
-                                prompt.processInfo.name,
-                                prompt.processInfo.pid,
-                            )}
-                            action={{ label: commonStrings.close, onPress: () => closePrompt(prompt, 'dismissed') }}
-                        />
-                    )}
-                </View>
-                <QueryContent query={listQuery}>
-                    {(processList) => (
-                        <ProcessListView
-                            processList={processList}
-                            searchText={searchText}
-                            onSelectProcess={openPrompt}
-                        />
-                    )}
-                </QueryContent>
-            </View>
+            <SearchHeader>
+                <SearchField label={processStrings.search} text={searchText} onChangeText={setSearchText} />
+                {prompt?.state === 'stopped' && (
+                    <Banner
+                        tone="success"
+                        icon="checkmark-circle-outline"
+                        message={processStrings.formatProcessStopped(prompt.processInfo.name, prompt.processInfo.pid)}
+                        action={{ label: commonStrings.close, onPress: () => closePrompt(prompt, 'dismissed') }}
+                    />
+                )}
+            </SearchHeader>
+            <QueryContent query={listQuery}>
+                {(processList) => (
+                    <ProcessListView processList={processList} searchText={searchText} onSelectProcess={openPrompt} />
+                )}
+            </QueryContent>
             {prompt && (
                 <StopProcessSheet
                     key={prompt.key}
@@ -91,8 +81,3 @@ export function ProcessesScreen(): ReactNode {
         </StackScreen>
     );
 }
-
-const styles = StyleSheet.create((theme) => ({
-    column: { flex: 1, width: '100%', maxWidth: theme.maxContentWidth, alignSelf: 'center' },
-    controls: { gap: theme.spacing.md, padding: theme.spacing.lg },
-}));

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
+import { NotSharedState } from '@/features/sharing/NotSharedState';
 import { revealHiddenCharacters } from '@/formatting/revealHiddenCharacters';
 import { commonStrings } from '@/strings/common';
 import { describeError } from '@/strings/errors';
@@ -31,6 +32,9 @@ export function ScriptChoices({ query, selectedName, onSelect }: ScriptChoicesPr
         );
     }
 
+    if (hasErrorCode(query.error, 'not_shared')) {
+        return <NotSharedState />;
+    }
     if (hasErrorCode(query.error, 'package_json_invalid')) {
         return (
             <>

@@ -2,13 +2,12 @@ import type { ProcessInfo } from '@sidedesk/protocol';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
-import { CodeBox } from '@/components/CodeBox';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Sheet } from '@/components/Sheet';
-import { revealHiddenCharacters } from '@/formatting/revealHiddenCharacters';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { describeError, errorStrings } from '@/strings/errors';
 import { processStrings } from '@/strings/processes';
+import { CommandCard } from './CommandCard';
 import { PortBadges } from './PortBadges';
 import { useProcessMutation } from './processHooks';
 
@@ -32,7 +31,7 @@ export function StopProcessSheet({ processInfo, isOpen, onClose, onStopped }: St
 
     const details = (
         <>
-            <CodeBox>{revealHiddenCharacters(command)}</CodeBox>
+            <CommandCard command={command} />
             <AppText color="secondaryText">{processStrings.formatUsage(pid, cpuPercent)}</AppText>
             <PortBadges ports={ports} maxCount={ports.length} />
         </>

@@ -1,4 +1,5 @@
 import type { DevServerInfo, DevServerStoppedStatus } from '@sidedesk/protocol';
+import { joinDetails } from '@/formatting/joinDetails';
 import { processStrings } from '@/strings/processes';
 import type { Tone } from '@/theme/appTheme';
 
@@ -12,7 +13,7 @@ const STOP_CAUSE_TEXTS: Record<DevServerStoppedStatus['cause'], string | undefin
 interface StatusDescription {
     label: string;
     tone: Tone;
-    details: string;
+    details?: string;
     changedAt?: number;
 }
 
@@ -32,7 +33,7 @@ export function describeStatus({ status, cpuPercent }: DevServerInfo): StatusDes
     return {
         label: hasCrashed ? processStrings.crashed : processStrings.stopped,
         tone: hasCrashed ? 'error' : 'neutral',
-        details: [STOP_CAUSE_TEXTS[status.cause], formatExitStatus(status)].filter(Boolean).join(' · '),
+        details: joinDetails(STOP_CAUSE_TEXTS[status.cause], formatExitStatus(status)),
         changedAt: status.stoppedAt,
     };
 }

@@ -1,5 +1,6 @@
 import type { MethodName, MethodParams, MethodResult } from '@sidedesk/protocol';
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useReloadingMutation } from '@/features/git/reloadingHooks';
 import { useComputer } from '@/runtime/runtimeHooks';
 
 export const REFRESH_INTERVAL_MS = 2000;
@@ -8,12 +9,7 @@ export const REFRESH_INTERVAL_MS = 2000;
 export function useProcessMutation<Name extends MethodName>(
     name: Name,
 ): UseMutationResult<MethodResult<Name>, Error, MethodParams<Name>> {
-    const { fingerprint, connection } = useComputer();
-    const queryClient = useQueryClient();
-    return useMutation({
-        mutationFn: (params: MethodParams<Name>) => connection.sendRequest(name, params),
-        onSettled: () => queryClient.invalidateQueries({ queryKey: [fingerprint, 'proc.list'] }),
-    });
+    return useReloadingMutation(name, { displayedQuery: 'proc.list' });
 }
 
 /** Saves a script as a dev server and starts it. The result is the dev server's id. */

@@ -1,7 +1,7 @@
 import { MAX_SUBDIRECTORY_COUNT, type SharedDirectory } from '@sidedesk/protocol';
 import { type ReactNode, useState } from 'react';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
@@ -70,9 +70,7 @@ export function DirectoryPicker({ sharedDirectories, selectedPath, onSelect }: D
                             {({ directories }) => renderChoices(directories)}
                         </QueryContent>
                         {subdirectories.data?.isTruncated && (
-                            <AppText color="tertiaryText">
-                                {sharingStrings.formatFolderLimit(MAX_SUBDIRECTORY_COUNT)}
-                            </AppText>
+                            <Footnote text={sharingStrings.formatFolderLimit(MAX_SUBDIRECTORY_COUNT)} />
                         )}
                     </>
                 )}

@@ -2,8 +2,9 @@ import type { Job, RerunScope } from '@sidedesk/protocol';
 import type { ReactNode } from 'react';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { joinDetails } from '@/formatting/joinDetails';
 import { ciStrings } from '@/strings/ci';
-import { formatDuration, joinDetails } from '../ciFormatting';
+import { formatDuration } from '../ciFormatting';
 import { CiStatusBadge } from '../CiStatusBadge';
 import { ActionFooter } from './ActionFooter';
 

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { PipelineDetail } from '@sidedesk/protocol';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '@/components/Banner';
+import { CardList } from '@/components/CardList';
 import { CardSegment } from '@/components/CardSegment';
+import { ListHeader } from '@/components/ListHeader';
 import { SectionCaption } from '@/components/SectionCaption';
 import { TourTarget } from '@/features/tours/TourTarget';
 import { ciStrings } from '@/strings/ci';
 import { CardNote } from '../CardNote';
-import { PIPELINE_LIST_PROPS } from '../listProps';
 import type { CiRoutes } from '../routes';
 import { ApproveSheet } from './ApproveSheet';
 import { GateCard } from './GateCard';
@@ -33,7 +31,7 @@ export function PipelineContent({
     const sheetProps = { actions, pipeline, project: reference.project };
 
     const header = (
-        <View style={styles.header}>
+        <ListHeader>
             <PipelineSummary pipeline={pipeline} />
             {pipeline.status === 'unknown' && (
                 <Banner
@@ -46,14 +44,13 @@ export function PipelineContent({
                 <GateCard key={gate.id} gate={gate} onApprove={() => openConfirmation({ type: 'approve', gate })} />
             ))}
             <SectionCaption text={ciStrings.jobs} />
-        </View>
+        </ListHeader>
     );
 
     return (
         <>
             <OutcomeBanner provider={provider} reference={reference} actions={actions} />
-            <FlashList
-                {...PIPELINE_LIST_PROPS}
+            <CardList
                 data={jobs}
                 keyExtractor={({ id }) => id}
                 ListHeaderComponent={header}
@@ -86,7 +83,3 @@ export function PipelineContent({
         </>
     );
 }
-
-const styles = StyleSheet.create((theme) => ({
-    header: { gap: theme.spacing.lg },
-}));

@@ -1,12 +1,12 @@
 import type { Pipeline } from '@sidedesk/protocol';
+import { abbreviateCommitId } from '@/formatting/abbreviateCommitId';
 import { ciStrings } from '@/strings/ci';
-import { abbreviateCommit } from '../ciFormatting';
 import type { Property } from './PropertyList';
 
 export function listSourceProperties({ branch, commit }: Pipeline): Property[] {
     return [
         { label: ciStrings.branch, value: branch },
-        { label: ciStrings.commit, value: commit && abbreviateCommit(commit) },
+        { label: ciStrings.commit, value: commit && abbreviateCommitId(commit) },
     ];
 }
 

@@ -1,9 +1,9 @@
 import type { ApprovalGate, GateApproval, Job, PipelineReference, RerunScope } from '@sidedesk/protocol';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
+import { useQueryReloader } from '@/features/git/reloadingHooks';
 import { useComputer } from '@/runtime/runtimeHooks';
 import { ciStrings } from '@/strings/ci';
-import { useRefetchQueries } from '../ciQueries';
 
 /** A copy from the time of the tap, so that a poll cannot change what the user is confirming. */
 export type ActionTarget = { type: 'rerun'; job: Job; scope: RerunScope } | { type: 'approve'; gate: ApprovalGate };
@@ -30,7 +30,7 @@ export interface PipelineActions {
 /** Confirms and runs one action on a pipeline at a time. */
 export function usePipelineActions(reference: PipelineReference): PipelineActions {
     const { connection } = useComputer();
-    const refetchQueries = useRefetchQueries();
+    const reloadQueries = useQueryReloader();
     const [target, setTarget] = useState<ActionTarget>();
     const [isConfirming, setIsConfirming] = useState(false);
     // The second tap of a double tap can arrive before `isPending` has disabled the button.
@@ -40,7 +40,7 @@ export function usePipelineActions(reference: PipelineReference): PipelineAction
         onSuccess: () => setIsConfirming(false),
         onSettled: () => {
             isRunningRef.current = false;
-            void refetchQueries('ci.pipeline', 'ci.pipelines');
+            void reloadQueries('ci.pipeline', 'ci.pipelines');
         },
     });
 

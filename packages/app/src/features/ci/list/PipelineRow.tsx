@@ -7,8 +7,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AgeText } from '@/components/AgeText';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { abbreviateCommitId } from '@/formatting/abbreviateCommitId';
+import { joinDetails } from '@/formatting/joinDetails';
 import { useDetailRoute } from '@/navigation/paneHooks';
-import { abbreviateCommit, formatPipelineNumber, joinDetails } from '../ciFormatting';
+import { formatPipelineNumber } from '../ciFormatting';
 import { CiStatusBadge } from '../CiStatusBadge';
 import type { CiRoutes } from '../routes';
 
@@ -39,7 +41,7 @@ export function PipelineRow({ provider, reference, pipeline }: PipelineRowProps)
                         {branch}
                     </AppText>
                     <AppText variant="metadata" color="tertiaryText" numberOfLines={1} style={styles.commit}>
-                        {joinDetails(commit && abbreviateCommit(commit), formatPipelineNumber(pipeline))}
+                        {joinDetails(commit && abbreviateCommitId(commit), formatPipelineNumber(pipeline))}
                     </AppText>
                 </View>
                 <AgeText timestamp={createdAt} />

@@ -1,17 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import type { CiConnection } from '@sidedesk/protocol';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { StackScreen } from '@/components/StackScreen';
+import { useQueryReloader } from '@/features/git/reloadingHooks';
 import { useDaemonQuery } from '@/runtime/daemonHooks';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { ciStrings } from '@/strings/ci';
 import { CardNote } from '../CardNote';
-import { useRefetchQueries } from '../ciQueries';
-import { PIPELINE_LIST_PROPS } from '../listProps';
 import { ProjectCard } from './ProjectCard';
 import { ProviderCard } from './ProviderCard';
 
@@ -40,8 +39,8 @@ function ProjectEntryCard({ connection: { name, provider }, project }: ProjectEn
 
 export function PipelinesScreen(): ReactNode {
     const query = useDaemonQuery('ci.connections', {}, { isCachedOffline: true });
-    const refetchQueries = useRefetchQueries();
-    const refresh = useMutation({ mutationFn: () => refetchQueries('ci.connections', 'ci.pipelines') });
+    const reloadQueries = useQueryReloader();
+    const refresh = useMutation({ mutationFn: () => reloadQueries('ci.connections', 'ci.pipelines') });
     const refreshAction = {
         onPress: (): void => refresh.mutate(),
         isPending: refresh.isPending,
@@ -63,8 +62,7 @@ export function PipelinesScreen(): ReactNode {
                             action={{ label: ciStrings.checkAgain, ...refreshAction }}
                         />
                     ) : (
-                        <FlashList
-                            {...PIPELINE_LIST_PROPS}
+                        <CardList
                             data={connections.flatMap(listProjectEntries)}
                             renderItem={({ item }) => <ProjectEntryCard {...item} />}
                             keyExtractor={({ connection, project }) => `${connection.name} ${project}`}

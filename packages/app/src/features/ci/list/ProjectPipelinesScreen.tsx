@@ -1,16 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { CardList } from '@/components/CardList';
 import { CardSegment } from '@/components/CardSegment';
 import { EmptyState } from '@/components/EmptyState';
 import { Spinner } from '@/components/Spinner';
 import { StackScreen } from '@/components/StackScreen';
+import { joinDetails } from '@/formatting/joinDetails';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { ciStrings } from '@/strings/ci';
-import { joinDetails } from '../ciFormatting';
 import { ProviderContent } from '../ProviderContent';
 import type { CiRoutes } from '../routes';
-import { PIPELINE_LIST_PROPS } from '../listProps';
 import { PipelineRow } from './PipelineRow';
 import { usePipelineHistory } from './usePipelineHistory';
 
@@ -39,8 +38,7 @@ export function ProjectPipelinesScreen({ route }: ScreenProps<CiRoutes['ProjectP
                             description={ciStrings.noPipelineDescription}
                         />
                     ) : (
-                        <FlashList
-                            {...PIPELINE_LIST_PROPS}
+                        <CardList
                             data={pipelines}
                             renderItem={({ item, index }) => (
                                 <CardSegment isFirst={index === 0} isLast={index === pipelines.length - 1}>

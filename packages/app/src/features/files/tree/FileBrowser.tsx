@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { Keyboard } from 'react-native';
 import { SearchField } from '@/components/SearchField';
+import { SearchHeader } from '@/components/SearchHeader';
 import { TourTarget } from '@/features/tours/TourTarget';
 import { fileStrings } from '@/strings/files';
 import { FileSearchResults } from './FileSearchResults';
@@ -26,22 +26,17 @@ export function FileBrowser({ rootPaths, searchPath, onOpen }: FileBrowserProps)
     }
 
     return (
-        <View style={styles.browser}>
-            <View style={styles.search}>
+        <>
+            <SearchHeader>
                 <TourTarget hintId="fileSearch">
                     <SearchField label={fileStrings.search} text={searchText} onChangeText={setSearchText} />
                 </TourTarget>
-            </View>
+            </SearchHeader>
             {searchText.trim() === '' ? (
                 <FileTree tree={tree} onOpen={openPath} />
             ) : (
                 <FileSearchResults text={searchText.trim()} searchPath={searchPath} onOpen={openPath} />
             )}
-        </View>
+        </>
     );
 }
-
-const styles = StyleSheet.create((theme) => ({
-    browser: { flex: 1, width: '100%', maxWidth: theme.maxContentWidth, alignSelf: 'center' },
-    search: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.md },
-}));

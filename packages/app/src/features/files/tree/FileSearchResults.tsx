@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useState } from 'react';
-import { Banner } from '@/components/Banner';
+import { CardList } from '@/components/CardList';
 import { CardSegment } from '@/components/CardSegment';
 import { EmptyState } from '@/components/EmptyState';
+import { Footnote } from '@/components/Footnote';
 import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
 import { abbreviatePath } from '@/formatting/abbreviatePath';
@@ -10,7 +10,6 @@ import { useComputerRecord } from '@/runtime/runtimeHooks';
 import { fileStrings } from '@/strings/files';
 import { useFileQuery } from '../useFileQuery';
 import { getEntryIcon } from './getEntryIcon';
-import { LIST_PROPS } from './listProps';
 
 const DEBOUNCE_DELAY_MS = 200;
 
@@ -36,8 +35,7 @@ export function FileSearchResults({ text, searchPath, onOpen }: FileSearchResult
         <QueryContent query={query}>
             {(result) =>
                 result?.entries.length ? (
-                    <FlashList
-                        {...LIST_PROPS}
+                    <CardList
                         data={result.entries}
                         renderItem={({ item, index }) => (
                             <CardSegment isFirst={index === 0} isLast={index === result.entries.length - 1}>
@@ -51,9 +49,7 @@ export function FileSearchResults({ text, searchPath, onOpen }: FileSearchResult
                         )}
                         keyExtractor={(entry) => entry.path}
                         ListFooterComponent={
-                            result.isTruncated ? (
-                                <Banner tone="neutral" icon="search-outline" message={fileStrings.searchTruncated} />
-                            ) : null
+                            result.isTruncated ? <Footnote text={fileStrings.searchTruncated} /> : null
                         }
                     />
                 ) : (

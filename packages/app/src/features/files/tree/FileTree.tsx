@@ -1,18 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
+import { CardList } from '@/components/CardList';
 import { CardSegment } from '@/components/CardSegment';
+import { appTheme } from '@/theme/appTheme';
 import { FileTreeRow } from './FileTreeRow';
-import { LIST_PROPS } from './listProps';
 import type { FileTreeState } from './useFileTree';
+
+/** Android's default is a white disc. */
+const REFRESH_COLORS = { colors: [appTheme.colors.primaryText], progressBackgroundColor: appTheme.colors.cardHeader };
 
 /** Each root is one card. */
 export function FileTree({ tree, onOpen }: { tree: FileTreeState; onOpen: (path: string) => void }): ReactNode {
     const { rows, refreshTree } = tree;
     const refresh = useMutation({ mutationFn: refreshTree });
     return (
-        <FlashList
-            {...LIST_PROPS}
+        <CardList
             data={rows}
             renderItem={({ item, index }) => (
                 <CardSegment
@@ -24,8 +27,9 @@ export function FileTree({ tree, onOpen }: { tree: FileTreeState; onOpen: (path:
             )}
             keyExtractor={(row) => row.key}
             getItemType={(row) => row.type}
-            refreshing={refresh.isPending}
-            onRefresh={() => refresh.mutate()}
+            refreshControl={
+                <RefreshControl {...REFRESH_COLORS} refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} />
+            }
         />
     );
 }

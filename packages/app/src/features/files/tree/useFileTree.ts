@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { DIRECTORY_PAGE_SIZE, hasErrorCode } from '@sidedesk/protocol';
-import { useQueries, useQueryClient } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
+import { useQueryReloader } from '@/features/git/reloadingHooks';
 import { useComputer, useConnectionStatus } from '@/runtime/runtimeHooks';
 import { buildTreeRows, type PageState, type TreeRow } from './buildTreeRows';
 
@@ -9,11 +10,11 @@ export interface FileTreeState {
     rows: TreeRow[];
     toggleDirectory: (path: string) => void;
     loadNextPage: (path: string) => void;
-    refreshTree: () => Promise<void>;
+    refreshTree: () => Promise<unknown>;
 }
 
-/** Fetches as many pages of each directory as `pageCounts` gives. A dropped connection keeps the loaded ones. */
-function useDirectoryPages(pageCounts: Record<string, number>): Map<string, PageState[]> {
+/** Fetches `pageCounts` pages of each expanded directory. Collapsing one or going offline keeps its loaded pages. */
+function useDirectoryPages(pageCounts: Record<string, number>, expandedPaths: string[]): Map<string, PageState[]> {
     const { fingerprint, connection } = useComputer();
     const isConnected = useConnectionStatus() === 'connected';
     const requests = Object.entries(pageCounts).flatMap(([path, pageCount]) =>
@@ -23,8 +24,8 @@ function useDirectoryPages(pageCounts: Record<string, number>): Map<string, Page
         queries: requests.map((params) => ({
             queryKey: [fingerprint, 'fs.list', params],
             queryFn: () => connection.sendRequest('fs.list', params),
-            enabled: isConnected,
-            // Only an observed query is refetched when a share is removed, so no other may keep a listing.
+            enabled: isConnected && expandedPaths.includes(params.path),
+            // A listing must not outlive the tree, which is what hides it when its share is removed.
             gcTime: 0,
         })),
     });
@@ -39,14 +40,10 @@ function useDirectoryPages(pageCounts: Record<string, number>): Map<string, Page
 
 /** A tree that loads each directory when it is expanded. A single root starts expanded. */
 export function useFileTree(rootPaths: string[]): FileTreeState {
-    const { fingerprint } = useComputer();
-    const queryClient = useQueryClient();
+    const reloadQueries = useQueryReloader();
     const [expandedPaths, setExpandedPaths] = useState(rootPaths.length === 1 ? rootPaths : []);
     const [pageCounts, setPageCounts] = useState(() => Object.fromEntries(rootPaths.map((path) => [path, 1])));
-    const refreshTree = useCallback(
-        () => queryClient.invalidateQueries({ queryKey: [fingerprint, 'fs.list'] }),
-        [queryClient, fingerprint],
-    );
+    const refreshTree = useCallback(() => reloadQueries('fs.list'), [reloadQueries]);
     useFocusEffect(useCallback(() => void refreshTree(), [refreshTree]));
 
     function toggleDirectory(path: string): void {
@@ -58,7 +55,7 @@ export function useFileTree(rootPaths: string[]): FileTreeState {
     }
 
     return {
-        rows: buildTreeRows(rootPaths, new Set(expandedPaths), useDirectoryPages(pageCounts)),
+        rows: buildTreeRows(rootPaths, new Set(expandedPaths), useDirectoryPages(pageCounts, expandedPaths)),
         toggleDirectory,
         loadNextPage: (path) => setPageCounts({ ...pageCounts, [path]: (pageCounts[path] ?? 0) + 1 }),
         refreshTree,

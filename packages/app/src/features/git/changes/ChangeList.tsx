@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { RepositoryStatus } from '@sidedesk/protocol';
 import { type ReactNode, useMemo, useState } from 'react';
+import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
+import { CardList } from '@/components/CardList';
 import { ChoiceBar } from '@/components/ChoiceBar';
 import { EmptyState } from '@/components/EmptyState';
+import { ListHeader } from '@/components/ListHeader';
 import { TourTarget } from '@/features/tours/TourTarget';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { commitStrings, gitStrings, pushStrings } from '@/strings/git';
-import { ActionBar } from '../ActionBar';
 import { canCommit, CommitBlockers } from '../commit/CommitBlockers';
 import { GitErrorBanner } from '../GitErrorBanner';
-import { ListHeader } from '../ListHeader';
-import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from '../listProps';
 import type { FileListPaging } from '../useFileListQuery';
 import { BranchCard } from './BranchCard';
 import { buildChangeRows, type ChangeFilter } from './buildChangeRows';
@@ -40,10 +39,11 @@ export function ChangeList({ repositoryPath, status, paging }: ChangeListProps):
     const staging = useFileStaging(repositoryPath, rootPath);
     const emptyArea = staged.totalCount + unstaged.totalCount === 0 ? 'all' : filter;
     const isUnpublished = branch.name !== null && branch.upstream === null;
+    const isPushNext = branch.ahead > 0 && staged.totalCount === 0;
 
     return (
         <>
-            <FlashList
+            <CardList
                 data={rows}
                 renderItem={({ item }) => (
                     <ChangeListRow row={item} rootPath={rootPath} staging={staging} paging={paging} />
@@ -66,18 +66,17 @@ export function ChangeList({ repositoryPath, status, paging }: ChangeListProps):
                         description={gitStrings.emptyAreaDescriptions[emptyArea]}
                     />
                 }
-                maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-                contentContainerStyle={LIST_CONTENT_STYLE}
             />
             <ActionBar notice={<GitErrorBanner error={staging.error} />}>
                 <Button
-                    variant="secondary"
+                    variant={isPushNext ? 'primary' : 'secondary'}
                     icon="arrow-up"
                     label={isUnpublished ? pushStrings.publish : pushStrings.push}
                     isDisabled={isOffline}
                     onPress={() => navigation.navigate('Push', { repositoryPath })}
                 />
                 <Button
+                    variant={isPushNext ? 'secondary' : 'primary'}
                     icon="git-commit-outline"
                     label={commitStrings.commit}
                     isDisabled={isOffline || !canCommit(status)}

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { CardSegment } from '@/components/CardSegment';
 import { IconButton } from '@/components/IconButton';
 import { SectionCaption } from '@/components/SectionCaption';
+import { formatInteger } from '@/formatting/formatCount';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { gitStrings } from '@/strings/git';
 import { FileChangeRow } from '../FileChangeRow';
@@ -28,7 +29,7 @@ export function ChangeListRow({ row, rootPath, staging, paging }: ChangeListRowP
             return (
                 <View style={styles.captionRow}>
                     <View style={styles.caption}>
-                        <SectionCaption text={`${gitStrings.areas[row.area]} · ${row.fileCount}`} />
+                        <SectionCaption text={`${gitStrings.areas[row.area]} · ${formatInteger(row.fileCount)}`} />
                     </View>
                     <Button
                         variant="link"

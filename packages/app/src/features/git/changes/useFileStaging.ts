@@ -1,5 +1,5 @@
 import type { ChangeArea } from '@sidedesk/protocol';
-import { useGitMutation } from '../useGitMutation';
+import { useReloadingMutation } from '../reloadingHooks';
 
 export interface FileStaging {
     moveFile: (relativePath: string, from: ChangeArea) => void;
@@ -11,8 +11,8 @@ export interface FileStaging {
 }
 
 export function useFileStaging(repositoryPath: string, rootPath: string): FileStaging {
-    const fileMove = useGitMutation('git.moveFile', { displayedQuery: 'git.status' });
-    const allFilesMove = useGitMutation('git.moveAllFiles', { displayedQuery: 'git.status' });
+    const fileMove = useReloadingMutation('git.moveFile', { displayedQuery: 'git.status' });
+    const allFilesMove = useReloadingMutation('git.moveAllFiles', { displayedQuery: 'git.status' });
     const getPath = (relativePath: string): string => `${rootPath}/${relativePath}`;
     return {
         moveFile: (relativePath, from) => fileMove.mutate({ path: getPath(relativePath), from }),

@@ -2,6 +2,7 @@ import { MAX_COMMIT_MESSAGE_LENGTH, type RepositoryStatus } from '@sidedesk/prot
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { ActionBar } from '@/components/ActionBar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Footnote } from '@/components/Footnote';
@@ -10,7 +11,6 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { TextField } from '@/components/TextField';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { commitStrings, gitErrorStrings } from '@/strings/git';
-import { ActionBar } from '../ActionBar';
 import { CommandOutcome } from '../CommandOutcome';
 import { FileChangeRow } from '../FileChangeRow';
 import { GitErrorBanner } from '../GitErrorBanner';

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { CommitDetails } from '@sidedesk/protocol';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,14 +6,14 @@ import { AgeText } from '@/components/AgeText';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { CardList } from '@/components/CardList';
 import { CardSegment } from '@/components/CardSegment';
+import { ListHeader } from '@/components/ListHeader';
 import { SectionCaption } from '@/components/SectionCaption';
 import { commitStrings } from '@/strings/git';
 import { FileChangeRow } from '../FileChangeRow';
 import { formatCommitByline } from '../gitNames';
 import { GitQueryContent } from '../GitQueryContent';
-import { ListHeader } from '../ListHeader';
-import { LIST_CONTENT_STYLE } from '../listProps';
 import { MoreFilesRow } from '../MoreFilesRow';
 import { useFileListQuery } from '../useFileListQuery';
 
@@ -53,7 +52,7 @@ export function CommitReview({ repositoryPath, commitId, notice }: CommitReviewP
     function renderCommit(commit: CommitDetails): ReactNode {
         const { files, totalCount } = commit.changes;
         return (
-            <FlashList
+            <CardList
                 data={files}
                 renderItem={({ item, index }) => (
                     <CardSegment isFirst={index === 0} isLast={index === files.length - 1}>
@@ -79,7 +78,6 @@ export function CommitReview({ repositoryPath, commitId, notice }: CommitReviewP
                         <MoreFilesRow fileCount={totalCount - files.length} paging={paging} />
                     ) : null
                 }
-                contentContainerStyle={LIST_CONTENT_STYLE}
             />
         );
     }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StackScreen } from '@/components/StackScreen';
+import { abbreviateCommitId } from '@/formatting/abbreviateCommitId';
 import { getBaseName } from '@/formatting/getBaseName';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { commitStrings } from '@/strings/git';
-import { abbreviateCommitId } from '../gitNames';
 import type { GitRoutes } from '../routes';
 import { CommitReview } from './CommitReview';
 

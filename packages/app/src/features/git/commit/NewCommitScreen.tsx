@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { StackScreen } from '@/components/StackScreen';
 import { getBaseName } from '@/formatting/getBaseName';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { commitStrings, gitStrings } from '@/strings/git';
-import { ActionBar } from '../ActionBar';
 import { CommandOutcome } from '../CommandOutcome';
 import { GitQueryContent } from '../GitQueryContent';
 import type { GitRoutes } from '../routes';

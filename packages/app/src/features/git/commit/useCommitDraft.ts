@@ -1,6 +1,6 @@
 import type { CommitResult } from '@sidedesk/protocol';
 import { useSavedText } from '@/runtime/useSavedText';
-import { useGitMutation } from '../useGitMutation';
+import { useReloadingMutation } from '../reloadingHooks';
 
 export interface CommitDraft {
     message: string;
@@ -14,7 +14,7 @@ export interface CommitDraft {
 /** The message is stored on this device until a commit with it succeeds. */
 export function useCommitDraft(repositoryPath: string): CommitDraft {
     const [message, setMessage] = useSavedText(`commitMessage/${repositoryPath}`);
-    const { mutate, isPending, data, error } = useGitMutation('git.commit', {
+    const { mutate, isPending, data, error } = useReloadingMutation('git.commit', {
         backgroundQueries: ['git.status', 'git.repositories'],
         onSuccess: ({ outcome }) => {
             if (outcome === 'committed') {

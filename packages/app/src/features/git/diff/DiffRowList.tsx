@@ -3,9 +3,9 @@ import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
+import { LIST_PROPS } from '@/components/listProps';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { diffStrings } from '@/strings/git';
-import { NO_SCROLL_ANCHORING } from '../listProps';
 import { DiffLine } from './DiffLine';
 import { DiffSummary } from './DiffSummary';
 import { HunkHeader } from './HunkHeader';
@@ -47,12 +47,12 @@ export function DiffRowList(props: DiffRowListProps): ReactNode {
     const rowIndexes = useMemo(() => Array.from({ length: diff.rowCount }, (_, index) => index), [diff.rowCount]);
     return (
         <FlashList
+            {...LIST_PROPS}
+            contentContainerStyle={undefined}
             testID="diff-rows"
             data={rowIndexes}
             renderItem={({ index }) => <DiffListRow {...props} rowIndex={index} />}
             ListHeaderComponent={<DiffSummary diff={diff} />}
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-            indicatorStyle="white"
         />
     );
 }

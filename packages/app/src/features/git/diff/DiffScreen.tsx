@@ -3,12 +3,12 @@ import { isChangeArea } from '@sidedesk/protocol';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { StackScreen } from '@/components/StackScreen';
+import { abbreviateCommitId } from '@/formatting/abbreviateCommitId';
 import { abbreviatePath } from '@/formatting/abbreviatePath';
 import { getBaseName } from '@/formatting/getBaseName';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { useComputerRecord } from '@/runtime/runtimeHooks';
 import { commitStrings, diffStrings } from '@/strings/git';
-import { abbreviateCommitId } from '../gitNames';
 import type { GitRoutes } from '../routes';
 import { FileReviewPanel } from './FileReviewPanel';
 

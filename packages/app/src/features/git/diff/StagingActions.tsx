@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { ActionBar } from '@/components/ActionBar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { TourTarget } from '@/features/tours/TourTarget';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { diffStrings } from '@/strings/git';
-import { ActionBar } from '../ActionBar';
 import { GitErrorBanner } from '../GitErrorBanner';
 import { type DiffStagingOptions, useDiffStaging } from './useDiffStaging';
 

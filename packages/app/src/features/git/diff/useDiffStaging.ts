@@ -1,5 +1,5 @@
 import type { ChangeArea, FileReview, GitDiff } from '@sidedesk/protocol';
-import { useGitMutation } from '../useGitMutation';
+import { useReloadingMutation } from '../reloadingHooks';
 import type { LineSelection } from './useLineSelection';
 
 export interface DiffStagingOptions {
@@ -20,12 +20,12 @@ interface DiffStaging {
 }
 
 export function useDiffStaging({ path, from, diff, selection, onLinesMoved }: DiffStagingOptions): DiffStaging {
-    const fileMove = useGitMutation('git.moveFile', {
+    const fileMove = useReloadingMutation('git.moveFile', {
         displayedQuery: 'git.diff',
         backgroundQueries: ['git.status'],
         onSuccess: selection.clearSelection,
     });
-    const linesMove = useGitMutation('git.moveLines', {
+    const linesMove = useReloadingMutation('git.moveLines', {
         backgroundQueries: ['git.diff', 'git.status'],
         onSuccess: (review) => {
             selection.clearSelection();

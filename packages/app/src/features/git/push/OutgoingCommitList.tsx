@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { GitPushResult } from '@sidedesk/protocol';
 import type { ReactNode } from 'react';
 import { AgeText } from '@/components/AgeText';
 import { Banner } from '@/components/Banner';
+import { CardList } from '@/components/CardList';
 import { CardSegment } from '@/components/CardSegment';
 import { EmptyState } from '@/components/EmptyState';
 import { Footnote } from '@/components/Footnote';
+import { ListHeader } from '@/components/ListHeader';
 import { ListRow } from '@/components/ListRow';
 import { SectionCaption } from '@/components/SectionCaption';
 import { pushStrings } from '@/strings/git';
 import { CommandOutcome } from '../CommandOutcome';
 import { formatCommitByline, formatDestination } from '../gitNames';
-import { ListHeader } from '../ListHeader';
-import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from '../listProps';
 import { DestinationChoices } from './DestinationChoices';
 import type { PushController, ReadyPushPreview } from './usePush';
 
@@ -40,7 +39,7 @@ export function OutgoingCommitList({ repositoryPath, preview, push }: OutgoingCo
     const olderCommitCount = commitCount - unsharedCommitCount - newestCommits.length;
 
     return (
-        <FlashList
+        <CardList
             // The key returns the scroll position to the top, where the outcome appears.
             key={push.result?.outcome}
             data={newestCommits}
@@ -80,8 +79,6 @@ export function OutgoingCommitList({ repositoryPath, preview, push }: OutgoingCo
             ListFooterComponent={
                 olderCommitCount > 0 ? <Footnote text={pushStrings.formatOlderCommits(olderCommitCount)} /> : null
             }
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-            contentContainerStyle={LIST_CONTENT_STYLE}
         />
     );
 }

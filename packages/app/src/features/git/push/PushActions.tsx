@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useOpenTerminal } from '@/features/terminal/useOpenTerminal';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { commonStrings } from '@/strings/common';
 import { gitStrings, pushStrings } from '@/strings/git';
-import { ActionBar } from '../ActionBar';
 import { GitErrorBanner } from '../GitErrorBanner';
 import { formatDestination } from '../gitNames';
 import type { PushController, ReadyPushPreview } from './usePush';

@@ -2,7 +2,7 @@ import type { GitPushPreview, GitPushResult, PushDestination } from '@sidedesk/p
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDaemonQuery } from '@/runtime/daemonHooks';
-import { useGitMutation } from '../useGitMutation';
+import { useReloadingMutation } from '../reloadingHooks';
 import { useRefetchOnChange } from '../useRefetchOnChange';
 
 export type ReadyPushPreview = Extract<GitPushPreview, { state: 'ready' }>;
@@ -21,7 +21,7 @@ export function usePush(repositoryPath: string): PushController {
     const previewParams = { repositoryPath, destination: selectedDestination };
     const previewQuery = useDaemonQuery('git.pushPreview', previewParams, { isCachedOffline: true });
     useRefetchOnChange(repositoryPath, previewQuery);
-    const { mutate, reset, isPending, data, error } = useGitMutation('git.push', {
+    const { mutate, reset, isPending, data, error } = useReloadingMutation('git.push', {
         displayedQuery: 'git.pushPreview',
         backgroundQueries: ['git.status', 'git.repositories'],
     });

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { ContentColumn } from './ContentColumn';
 
 interface ActionBarProps {
     /** Shown above the buttons. */
@@ -13,24 +14,21 @@ interface ActionBarProps {
 export function ActionBar({ notice, children }: ActionBarProps): ReactNode {
     return (
         <View style={styles.bar}>
-            {notice}
-            <View style={styles.buttons}>
-                {Children.map(Children.toArray(children), (button) => (
-                    <View style={styles.button}>{button}</View>
-                ))}
-            </View>
+            <ContentColumn style={styles.content}>
+                {notice}
+                <View style={styles.buttons}>
+                    {Children.map(Children.toArray(children), (button) => (
+                        <View style={styles.button}>{button}</View>
+                    ))}
+                </View>
+            </ContentColumn>
         </View>
     );
 }
 
 const styles = StyleSheet.create((theme) => ({
-    bar: {
-        gap: theme.spacing.sm,
-        paddingHorizontal: theme.spacing.lg,
-        paddingVertical: theme.spacing.md,
-        borderTopWidth: 1,
-        borderColor: theme.colors.border,
-    },
+    bar: { borderTopWidth: 1, borderColor: theme.colors.border },
+    content: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.md },
     buttons: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
     button: { flex: 1 },
 }));
