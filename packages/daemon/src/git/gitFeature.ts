@@ -9,9 +9,9 @@ import { createCommit } from './history/createCommit';
 import { pushBranch } from './history/pushBranch';
 import { readCommitDetails } from './history/readCommits';
 import { readPushPreview } from './history/readPushPreview';
+import { KeyedQueue } from './KeyedQueue';
 import { listRepositories } from './repository/listRepositories';
 import { openRepository, openRepositoryFile } from './repository/openRepository';
-import { IndexQueue } from './staging/IndexQueue';
 import { moveAllFiles, moveFile } from './staging/moveFiles';
 import { moveLines } from './staging/moveLines';
 import { RepositoryWatches } from './watching/RepositoryWatches';
@@ -24,7 +24,8 @@ export interface GitFeature {
 
 export function createGitFeature(context: DaemonContext): GitFeature {
     const { highlighter } = context;
-    const indexQueue = new IndexQueue();
+    // Git fails while another command holds the lock on the index.
+    const indexQueue = new KeyedQueue();
     const watches = new RepositoryWatches(context);
     return {
         requestHandlers: {
@@ -45,22 +46,22 @@ export function createGitFeature(context: DaemonContext): GitFeature {
             },
             'git.moveLines': async (params) => {
                 const file = await openRepositoryFile(context, params.path);
-                await indexQueue.runExclusively(file.repository, () => moveLines(file, params));
+                await indexQueue.runExclusively(file.repository.rootPath, () => moveLines(file, params));
                 return readFileReview(highlighter, file, params.from);
             },
             'git.moveFile': async (params) => {
                 const file = await openRepositoryFile(context, params.path);
-                await indexQueue.runExclusively(file.repository, () => moveFile(file, params));
+                await indexQueue.runExclusively(file.repository.rootPath, () => moveFile(file, params));
                 return {};
             },
             'git.moveAllFiles': async ({ repositoryPath, from }) => {
                 const repository = await openRepository(context, repositoryPath);
-                await indexQueue.runExclusively(repository, () => moveAllFiles(repository, from));
+                await indexQueue.runExclusively(repository.rootPath, () => moveAllFiles(repository, from));
                 return {};
             },
             'git.commit': async ({ repositoryPath, message }) => {
                 const repository = await openRepository(context, repositoryPath);
-                return indexQueue.runExclusively(repository, () => createCommit(context, repository, message));
+                return indexQueue.runExclusively(repository.rootPath, () => createCommit(context, repository, message));
             },
             'git.commitDetails': async ({ repositoryPath, commitId, fileLimit }) =>
                 readCommitDetails(await openRepository(context, repositoryPath), commitId, fileLimit),

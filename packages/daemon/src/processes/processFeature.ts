@@ -1,10 +1,10 @@
-import { type MethodParams, type processDeviceEvents, type processMethods, ProtocolError } from '@sidedesk/protocol';
+import type { processDeviceEvents, processMethods } from '@sidedesk/protocol';
 import type { DaemonContext } from '../daemonContext';
-import { describeDirectory, type SharedDirectories } from '../sharing/SharedDirectories';
 import type { EventHandlers, RequestHandlers } from '../transport/handlers';
 import { buildProcessList } from './buildProcessList';
+import { defineScriptDevServer } from './devServers/defineScriptDevServer';
 import { createDevServerControlHandlers, type DevServerControlHandlers } from './devServers/devServerControlHandlers';
-import { type DevServerDefinition, DevServerStore } from './devServers/DevServerStore';
+import { DevServerStore } from './devServers/DevServerStore';
 import { DevServerSupervisor } from './devServers/DevServerSupervisor';
 import { readPackageScripts } from './devServers/readPackageScripts';
 import { getProcessReader } from './platforms/getProcessReader';
@@ -18,21 +18,6 @@ export interface ProcessFeature {
     eventHandlers: EventHandlers<typeof processDeviceEvents>;
     controlHandlers: ProcessControlHandlers;
     stop: () => unknown;
-}
-
-async function defineScriptDevServer(
-    sharedDirectories: SharedDirectories,
-    params: MethodParams<'proc.devServer.add'>,
-): Promise<DevServerDefinition> {
-    const workingDirectory = await sharedDirectories.resolveSharedDirectory(params.workingDirectory);
-    const scripts = await readPackageScripts(sharedDirectories, workingDirectory);
-    const script = scripts.find(({ name }) => name === params.scriptName);
-    if (!script) {
-        throw new ProtocolError('not_found', `scriptName "${params.scriptName}" is not in package.json`);
-    }
-    const { command, program, args } = script;
-    const name = describeDirectory(workingDirectory).label;
-    return { name, command, workingDirectory, program, args, source: 'device' };
 }
 
 export function createProcessFeature(context: DaemonContext): ProcessFeature {

@@ -1,10 +1,9 @@
 import { finished } from 'node:stream/promises';
 import { setTimeout as delay } from 'node:timers/promises';
-import { stripVTControlCharacters } from 'node:util';
+import { OutputTail } from '../../processes/OutputTail';
 import type { ChildProcesses } from '../../system/ChildProcesses';
 import type { Repository } from '../repository/Repository';
 
-const MAX_OUTPUT_LENGTH = 16_000;
 /** A background process that a hook started can hold the pipes open after git has exited. */
 const OUTPUT_DRAIN_TIMEOUT_MS = 500;
 
@@ -28,11 +27,9 @@ export async function runGitWithHooks(
 ): Promise<HookedCommandResult> {
     const git = await childProcesses.startProcess({ command: 'git', args, workingDirectory: rootPath, environment });
     const streams = [git.stdout, git.stderr];
-    let rawOutput = '';
+    const outputTail = new OutputTail();
     for (const stream of streams) {
-        stream.setEncoding('utf8').on('data', (text: string) => {
-            rawOutput = (rawOutput + text).slice(-MAX_OUTPUT_LENGTH);
-        });
+        stream.setEncoding('utf8').on('data', (text: string) => outputTail.appendText(text));
     }
     git.stdin.end(input);
 
@@ -46,11 +43,7 @@ export async function runGitWithHooks(
     const outputEnd = Promise.allSettled(streams.map((stream) => finished(stream)));
     await Promise.race([outputEnd, delay(OUTPUT_DRAIN_TIMEOUT_MS, undefined, { ref: false })]);
 
-    const output = stripVTControlCharacters(rawOutput)
-        .split(/\r?\n|\r/)
-        .map((line) => line.trimEnd())
-        .join('\n')
-        .trim();
+    const output = outputTail.getPlainText();
     if (exitCode === 0) {
         return { outcome: 'succeeded', output };
     }

@@ -1,5 +1,6 @@
 import { type DevServer, getErrorMessage, ProtocolError } from '@sidedesk/protocol';
 import type { DaemonContext } from '../../daemonContext';
+import { KeyedQueue } from '../../git/KeyedQueue';
 import type { ProcessReader } from '../platforms/processReader';
 import type { DevServerRun, StopCause } from './DevServerRun';
 import type { DevServerStore } from './DevServerStore';
@@ -14,7 +15,7 @@ interface ActiveRun {
 /** Starts and stops saved dev servers. Operations on one server run in sequence, so it never has two runs at once. */
 export class DevServerSupervisor {
     private readonly activeRuns = new Map<string, ActiveRun>();
-    private readonly lastOperations = new Map<string, Promise<unknown>>();
+    private readonly queue = new KeyedQueue();
     private isShuttingDown = false;
 
     constructor(
@@ -36,7 +37,7 @@ export class DevServerSupervisor {
     }
 
     restartDevServer(devServerId: string): Promise<void> {
-        return this.enqueueOperation(devServerId, async () => {
+        return this.queue.runExclusively(devServerId, async () => {
             const devServer = this.store.getDevServer(devServerId);
             if (devServer.source === 'device') {
                 // Throws if the directory is no longer shared.
@@ -53,7 +54,7 @@ export class DevServerSupervisor {
     }
 
     stopDevServer(devServerId: string, expectedPid: number): Promise<void> {
-        return this.enqueueOperation(devServerId, async () => {
+        return this.queue.runExclusively(devServerId, async () => {
             const run = this.activeRuns.get(devServerId)?.run;
             if (run && run.pid !== expectedPid) {
                 throw new ProtocolError('process_changed', `The dev server has pid ${run.pid}, not ${expectedPid}`);
@@ -63,7 +64,7 @@ export class DevServerSupervisor {
     }
 
     removeDevServer(devServerId: string): Promise<void> {
-        return this.enqueueOperation(devServerId, async () => {
+        return this.queue.runExclusively(devServerId, async () => {
             await this.endRun(devServerId, 'requested');
             this.store.deleteDevServer(devServerId);
         });
@@ -71,14 +72,8 @@ export class DevServerSupervisor {
 
     async stopAll(): Promise<void> {
         this.isShuttingDown = true;
-        await Promise.all(this.lastOperations.values());
+        await this.queue.waitForOperations();
         await Promise.all([...this.activeRuns.keys()].map((id) => this.endRun(id, 'daemon_stopped')));
-    }
-
-    private enqueueOperation(devServerId: string, operation: () => Promise<void>): Promise<void> {
-        const result = (this.lastOperations.get(devServerId) ?? Promise.resolve()).then(operation);
-        this.lastOperations.set(devServerId, Promise.allSettled([result]));
-        return result;
     }
 
     private async endRun(devServerId: string, cause: StopCause): Promise<void> {

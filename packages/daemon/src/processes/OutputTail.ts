@@ -5,7 +5,12 @@ const MAX_LINE_COUNT = 200;
 
 /** A progress bar redraws its line after a carriage return, so only the last version is kept. */
 function applyCarriageReturns(line: string): string {
-    return line.split('\r').findLast((version) => version !== '') ?? '';
+    return (
+        line
+            .split('\r')
+            .findLast((version) => version !== '')
+            ?.trimEnd() ?? ''
+    );
 }
 
 /** The end of a process's output, in bounded memory. */
