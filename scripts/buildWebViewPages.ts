@@ -53,7 +53,8 @@ async function buildPage(pageName: string, define: Record<string, string> = {}):
         minify: true,
         format: 'iife',
         target: ['safari16.4', 'chrome110'],
-        loader: { '.ttf': 'dataurl', '.svg': 'dataurl', '.gif': 'dataurl' },
+        // The SVG files in the style sheet of PDF.js are the icons of its editors, which are disabled.
+        loader: { '.ttf': 'dataurl', '.gif': 'dataurl', '.svg': 'empty' },
         define,
         // PDF.js reads `import.meta` only under Node.js.
         logOverride: { 'empty-import-meta': 'silent' },

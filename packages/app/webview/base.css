@@ -1,8 +1,3 @@
-@font-face {
-    font-family: 'IBM Plex Sans';
-    src: url('@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf');
-}
-
 html {
     color-scheme: dark;
     background: var(--colors-background);

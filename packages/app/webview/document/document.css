@@ -2,6 +2,11 @@
 
 @font-face {
     font-family: 'IBM Plex Sans';
+    src: url('@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf');
+}
+
+@font-face {
+    font-family: 'IBM Plex Sans';
     font-weight: 600;
     src: url('@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf');
 }
