@@ -6,6 +6,8 @@ import { createSamplePdf } from '@sidedesk/fakes/files/createSamplePdf';
 import { createSamplePng } from '@sidedesk/fakes/files/createSamplePng';
 import { listenOnLoopback, LOOPBACK_HOST } from '@sidedesk/fakes/loopback';
 import { addCleanup } from '@sidedesk/harness/cleanups';
+import { startTestServer } from '@sidedesk/harness/testServer';
+import { AccountPage } from './support/AccountPage';
 import { test as baseTest, expect } from './support/fixtures';
 import { FilesPage } from './support/FilesPage';
 
@@ -27,6 +29,16 @@ async function startRecordingServer() {
     });
     addCleanup(() => server.close());
     return { origin: `http://${LOOPBACK_HOST}:${await listenOnLoopback(server)}`, requestedUrls };
+}
+
+/** The `server` fixture writes to storage in every frame, which fails in the sandboxed frame of a preview. */
+async function switchToRelay(phone, link) {
+    const server = await startTestServer();
+    await phone.page.evaluate((url) => localStorage.setItem('serverUrl', url), server.url);
+    await phone.openApp();
+    await new AccountPage(phone, server).subscribeWithRemoteAccess();
+    link.refuseConnections();
+    await expect(phone.getButton('Studio · Relay')).toBeVisible();
 }
 
 test('highlights code that has a Unicode name, a BOM and CRLF', async ({ files }) => {
@@ -61,6 +73,18 @@ test('follows a relative markdown link and returns', async ({ files, phone }) =>
 
     await phone.tapButton('Back');
     await expect(files.preview.getByRole('heading', { name: 'Checkout guide' })).toBeVisible();
+});
+
+test('resolves the relative references of markdown over the relay', async ({ files, phone, link }) => {
+    files.writeFile('docs/img/a b.png', createSamplePng(40, 30));
+    files.writeFile('docs/guide.md', '![chart](img/a b.png) [README](../README.md)');
+    await switchToRelay(phone, link);
+
+    await files.openFile('docs/guide.md');
+    await expect(files.preview.getByRole('img', { name: 'chart' })).toHaveJSProperty('naturalWidth', 40);
+    await files.preview.getByRole('link', { name: 'README' }).click();
+
+    await expect(files.preview.getByRole('heading', { name: 'Corner shop' })).toBeVisible();
 });
 
 test('runs no script, loads nothing and stays on the page for markdown with active content', async ({ files }) => {
@@ -99,9 +123,11 @@ test('zooms an image on a double tap', async ({ files }) => {
 
 test('shows a 20 MB PDF whose transfer was cancelled and resumed', async ({ files, phone }) => {
     files.writeFile('report.pdf', createSamplePdf(['Sales', 'Costs'], 20 * MEBIBYTE));
+    const releaseTransfer = await files.stallNextTransfer();
     await files.openFile('report.pdf');
 
     await phone.tapButton('Cancel');
+    await releaseTransfer();
     await expect(phone.getText(/^\d\d?% of 20 MB$/)).toBeVisible();
     await phone.tapButton('Resume');
 
@@ -111,6 +137,7 @@ test('shows a 20 MB PDF whose transfer was cancelled and resumed', async ({ file
 
 test('starts normally after a relaunch during a transfer', async ({ files, phone }) => {
     files.writeFile('report.pdf', createSamplePdf(['Sales'], 20 * MEBIBYTE));
+    await files.stallNextTransfer();
     await files.openFile('report.pdf');
     await expect(phone.getButton('Cancel')).toBeVisible();
 

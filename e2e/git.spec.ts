@@ -13,6 +13,16 @@ async function openRepository(phone, daemon) {
     await phone.tapButton(/^corner-shop/);
 }
 
+async function causeRejectedPush(phone, daemon) {
+    const { repository, remote } = createRepositoryWithRemote(daemon);
+    advanceRemote(remote);
+    repository.commitFiles({ 'prices.js': 'const coffee = 2;\n' });
+    await openRepository(phone, daemon);
+    await phone.tapButton('Push');
+    await phone.tapButton('Push to origin/main');
+    return repository;
+}
+
 function getCheckbox(phone, name) {
     return phone.page.getByRole('checkbox', { name, exact: true });
 }
@@ -74,17 +84,20 @@ test('stages the last line of a diff of several pages', async ({ phone, daemon }
     expect(repository.readIndexedFile('long.txt')).toBe('row 2000\n');
 });
 
-test("shows the remote's message and offers a pull when a push is rejected", async ({ phone, daemon }) => {
-    const { repository, remote } = createRepositoryWithRemote(daemon);
-    advanceRemote(remote);
-    repository.commitFiles({ 'prices.js': 'const coffee = 2;\n' });
-    await openRepository(phone, daemon);
-
-    await phone.tapButton('Push');
-    await phone.tapButton('Push to origin/main');
+test("shows the remote's message when a push is rejected", async ({ phone, daemon }) => {
+    await causeRejectedPush(phone, daemon);
 
     await expect(phone.getText(/\[rejected\] +main -> main \(fetch first\)/)).toBeVisible();
-    await expect(phone.getButton('Pull in terminal')).toBeEnabled();
+});
+
+test('pulls in a terminal after a rejected push', async ({ phone, daemon }) => {
+    const repository = await causeRejectedPush(phone, daemon);
+    repository.runGit('config', 'pull.rebase', 'true');
+
+    await phone.tapButton('Pull in terminal');
+
+    await expect(phone.page.getByTestId('terminal-grid')).toContainText('Successfully rebased');
+    expect(repository.readIndexedFile('teammate.txt')).toBe('teammate\n');
 });
 
 test('shows the diff of an outgoing commit before the push', async ({ phone, daemon }) => {
@@ -97,6 +110,19 @@ test('shows the diff of an outgoing commit before the push', async ({ phone, dae
     await phone.tapButton(/^prices\.js/);
 
     await expect(phone.page.getByLabel('Added line 1: const coffee = 9;')).toBeVisible();
+});
+
+test('opens the area that has changes when a chat names only the path', async ({ phone, daemon }) => {
+    await phone.pairWithDaemon(daemon);
+    await phone.startFirstSession('/edit');
+    await phone.tapButton('Allow');
+    await expect(phone.getText('Idle')).toBeVisible();
+    new TestRepository(daemon.home.projectDirectory).runGit('add', '--all');
+
+    await phone.tapButton('Open diff of cart.js');
+
+    await expect(phone.page.getByRole('radio', { name: 'Staged', exact: true })).toBeChecked();
+    await expect(getCheckbox(phone, /^Added line \d+: export function applyDiscount/)).toBeVisible();
 });
 
 test('shows "Not shared" as soon as the share is removed', async ({ phone, daemon }) => {
