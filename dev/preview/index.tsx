@@ -1,5 +1,6 @@
 /** The entry point of the browser preview. */
 import '@/theme/configureTheme';
+import './preview.css';
 import { createFakeServices } from '@sidedesk/fakes/app/createFakeServices';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { expoCrypto } from '@/platform/expoCrypto';

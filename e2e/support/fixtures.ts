@@ -28,6 +28,8 @@ export const test = baseTest.extend({
     phone: async ({ page }, provide) => {
         const pageErrors = [];
         page.on('pageerror', (error) => pageErrors.push(error));
+        // The error boundary catches a rendering error, which then appears only in the console.
+        page.on('console', (message) => message.text().includes('crash report') && pageErrors.push(message.text()));
         await provide(new PhonePage(page));
         expect(pageErrors).toEqual([]);
     },

@@ -90,6 +90,8 @@ module.exports = {
             { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
         ],
         ['./plugins/withAndroidNotifications', { icon: './assets/notification-icon.png' }],
+        // It adds a build step that uploads source maps, which fails without a Sentry project.
+        ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
         '@bacons/apple-targets',
     ],
 };

@@ -3,17 +3,19 @@ import { join } from 'node:path';
 import { BUILT_IN_AGENTS } from '@sidedesk/daemon/agents/builtInAgents';
 import { ControlClient } from '@sidedesk/daemon/control/ControlClient';
 import { createDaemon, type Daemon } from '@sidedesk/daemon/createDaemon';
+import { createLogger } from '@sidedesk/daemon/logging/createLogger';
 import { removeNpmVariables } from '@sidedesk/daemon/system/removeNpmVariables';
 import { createMdnsAdvertiser } from '@sidedesk/daemon/transport/mdnsAdvertiser';
 import { createFakeAgent } from '@sidedesk/fakes/agent/createFakeAgent';
 import { LOOPBACK_HOST } from '@sidedesk/fakes/loopback';
 import pino from 'pino';
+import { addSampleChanges } from './sampleChanges';
 import { createSampleRepository } from './sampleRepository';
 import { DAEMON_STATE_DIRECTORY, DEV_PORTS, DEV_STATE_DIRECTORY, SAMPLE_REPOSITORY_DIRECTORY } from './stackLayout';
 
 /** The real daemon, with the fake agent added and the sample repository shared. */
 export async function startDevDaemon(isOnLan: boolean): Promise<Daemon & { control: ControlClient }> {
-    const logger = pino(pino.destination(join(DEV_STATE_DIRECTORY, 'daemon.log')));
+    const logger = createLogger(pino.destination(join(DEV_STATE_DIRECTORY, 'daemon.log')));
     const daemon = await createDaemon({
         stateDirectory: DAEMON_STATE_DIRECTORY,
         homeDirectory: homedir(),
@@ -28,6 +30,7 @@ export async function startDevDaemon(isOnLan: boolean): Promise<Daemon & { contr
     });
     const control = new ControlClient(DAEMON_STATE_DIRECTORY);
     createSampleRepository(SAMPLE_REPOSITORY_DIRECTORY);
+    addSampleChanges(SAMPLE_REPOSITORY_DIRECTORY);
     await control.sendRequest('share.add', { path: SAMPLE_REPOSITORY_DIRECTORY });
     return { ...daemon, control };
 }

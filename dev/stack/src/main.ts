@@ -53,7 +53,8 @@ function offerPairingCodes(control: ControlClient): void {
 
 async function startStack(isOnLan: boolean): Promise<void> {
     mkdirSync(DEV_STATE_DIRECTORY, { recursive: true });
-    const { control } = registerService(await startDevDaemon(isOnLan));
+    const { control, stopRequested } = registerService(await startDevDaemon(isOnLan));
+    void stopRequested.then(() => stopStack(0));
     await addSampleDevServer(control);
     registerService(await startSampleCiProviders(control));
     const { computerName, fingerprint, addresses: daemonAddresses } = await control.sendRequest('status.get');

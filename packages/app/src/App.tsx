@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { EmptyState } from './components/EmptyState';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppRuntime } from './runtime/appRuntime';
 import { RuntimeContext } from './runtime/runtimeHooks';
@@ -28,7 +29,11 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactNode {
                     <RuntimeContext value={runtime}>
                         <QueryClientProvider client={runtime.queryClient}>
                             <StatusBar style="light" />
-                            {canDrawText && loadState === 'ready' && <RootNavigator />}
+                            {canDrawText && loadState === 'ready' && (
+                                <ErrorBoundary onError={runtime.services.reportError}>
+                                    <RootNavigator />
+                                </ErrorBoundary>
+                            )}
                             {canDrawText && loadState === 'failed' && (
                                 <EmptyState
                                     icon="lock-closed-outline"

@@ -71,4 +71,5 @@ export interface AppServices extends ClientEnvironment {
     /** Opens an `http` or `https` URL in the browser, and ignores any other. */
     openWebLink: (url: string) => void;
     openSystemSettings: () => void;
+    reportError: (error: unknown) => void;
 }

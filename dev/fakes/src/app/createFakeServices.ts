@@ -57,6 +57,7 @@ export function createFakeServices({ storage, crypto, createWebSocket }: FakeSer
         HtmlView: FakeHtmlView,
         clipboard: { readText: async () => clipboardText, writeText: async (text) => (clipboardText = text) },
         openWebLink: (url) => console.info(`A phone would open ${url} now.`),
+        reportError: (error) => console.error('A phone would send a crash report now.', error),
         openSystemSettings: () => console.info('A phone would open its Settings app now.'),
     };
 }

@@ -8,6 +8,7 @@ import { unavailablePush } from '@/features/notifications/push';
 import { unavailableBilling } from '@/features/subscription/billing';
 import type { AppServices } from '@/services';
 import { authenticateUser } from './authenticateUser';
+import { createNativeWebSocket } from './createNativeWebSocket';
 import { expoCrypto } from './expoCrypto';
 import { NativeHtmlView } from './NativeHtmlView';
 import { nativeLifecycle } from './nativeLifecycle';
@@ -16,6 +17,7 @@ import { createNativeWatchBridge } from './nativeWatchBridge';
 import { createAndroidForegroundService } from './notifee/androidNotifications';
 import { createNotifeeNotifier } from './notifee/notifeeNotifier';
 import { secureStorage } from './secureStorage';
+import { startCrashReporting } from './sentryCrashReporter';
 import { zeroconfDiscovery } from './zeroconfDiscovery';
 
 function openWebLink(url: string): void {
@@ -26,8 +28,10 @@ function openWebLink(url: string): void {
 
 export function createNativeServices(): AppServices {
     return {
+        // First, so that a failure of another service is reported.
+        reportError: startCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN),
         crypto: expoCrypto,
-        createWebSocket: (url) => new WebSocket(url),
+        createWebSocket: createNativeWebSocket,
         deviceName: Device.deviceName ?? Device.modelName ?? '',
         serverUrl: serverUrlSchema.safeParse(process.env.EXPO_PUBLIC_SERVER_URL).data,
         fetch: (url, init) => fetch(url, init),

@@ -69,8 +69,10 @@ const styles = StyleSheet.create((theme) => ({
         position: 'absolute',
         pointerEvents: 'none',
         borderRadius: theme.radii.card,
-        borderWidth: 2,
-        borderColor: theme.colors.accent,
+        outlineStyle: 'solid',
+        outlineWidth: 2,
+        outlineOffset: 1,
+        outlineColor: theme.colors.accent,
     },
     callout: {
         position: 'absolute',
