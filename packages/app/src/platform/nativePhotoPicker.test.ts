@@ -1,7 +1,9 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { nativePhotoPicker } from './nativePhotoPicker';
 
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
     ImageManipulator: { manipulate: jest.fn() },
     SaveFormat: { JPEG: 'jpeg' },
@@ -16,12 +18,14 @@ async function pickPhotoOfSize(width, height) {
         width,
         height,
         release: jest.fn(),
-        saveAsync: async ({ format }) => ({ base64: `${format} bytes` }),
+        saveAsync: async ({ format }) => ({ uri: 'file:///photo.jpg', base64: `${format} bytes` }),
     };
     const context = { resize: jest.fn(), release: jest.fn(), renderAsync: async () => image };
+    const deletedUris = [];
+    File.mockImplementation((uri) => ({ delete: () => deletedUris.push(uri) }));
     ImageManipulator.manipulate.mockReturnValue(context);
     ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.heic' }] });
-    return { selection: await nativePhotoPicker.pickPhotos('library', 4), resize: context.resize };
+    return { selection: await nativePhotoPicker.pickPhotos('library', 4), resize: context.resize, deletedUris };
 }
 
 it.each([
@@ -38,6 +42,12 @@ it('converts a photo to JPEG', async () => {
     const { selection } = await pickPhotoOfSize(800, 600);
 
     expect(selection).toEqual({ status: 'picked', photos: ['jpeg bytes'] });
+});
+
+it('deletes the temporary copies of a photo', async () => {
+    const { deletedUris } = await pickPhotoOfSize(800, 600);
+
+    expect(deletedUris).toEqual(['file:///photo.heic', 'file:///photo.jpg']);
 });
 
 it('reports a denied camera permission', async () => {

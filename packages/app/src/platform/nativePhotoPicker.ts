@@ -1,4 +1,5 @@
 import { MAX_PHOTO_EDGE_PIXELS } from '@sidedesk/protocol';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { PhotoPicker } from '@/features/photos/photoPicker';
@@ -16,10 +17,13 @@ async function convertToJpeg(uri: string): Promise<string> {
         context.resize(width >= height ? { width: MAX_PHOTO_EDGE_PIXELS } : { height: MAX_PHOTO_EDGE_PIXELS });
         image = await context.renderAsync();
     }
-    const { base64 = '' } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
     image.release();
     context.release();
-    return base64;
+    // Both are copies in the app's cache directory, which is not encrypted, and the first has the photo's location.
+    new File(uri).delete();
+    new File(jpeg.uri).delete();
+    return jpeg.base64 ?? '';
 }
 
 export const nativePhotoPicker: PhotoPicker = {

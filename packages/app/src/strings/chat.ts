@@ -70,10 +70,7 @@ export const photoStrings = {
     remove: 'Remove photo',
     uploading: 'Uploading photo',
     pickFailed: 'That photo could not be opened. Try another one.',
-    permissionDenied: {
-        camera: 'To take a photo, allow Sidedesk to use the camera.',
-        library: 'To choose a photo, allow Sidedesk to see your photos.',
-    },
+    cameraDenied: 'To take a photo, allow Sidedesk to use the camera.',
     formatPhotoCount: (count: number): string => (count === 1 ? '1 photo' : `${count} photos`),
     imageTitle: 'Image',
     openImage: 'Open image',

@@ -1,21 +1,22 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { ErrorState } from '@/components/ErrorState';
-import { IconButton } from '@/components/IconButton';
 import { LIST_PROPS } from '@/components/listProps';
 import { PendingState } from '@/components/PendingState';
 import { Spinner } from '@/components/Spinner';
-import { useIsScreenActive } from '@/runtime/pollingHooks';
+import { ListCell } from '@/features/sessions/ListCell';
 import { useComputer } from '@/runtime/runtimeHooks';
 import { chatStrings } from '@/strings/chat';
 import { appTheme } from '@/theme/appTheme';
-import { ChatHistory } from './ChatHistory';
+import { AgentTextRow } from './AgentTextRow';
 import { MessageRow } from './MessageRow';
 import { OutgoingRow } from './OutgoingRow';
+import { ScrollToEndButton } from './ScrollToEndButton';
 import { ToolGroupRow } from './tools/ToolGroupRow';
+import { useChatHistory } from './useChatHistory';
 import { type ChatRow, useChatRows } from './useChatRows';
 import { useOutputFollowing } from './useOutputFollowing';
 
@@ -24,18 +25,14 @@ const MIN_ROW_COUNT = 20;
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 const LIST_CONTENT_STYLE = { paddingVertical: appTheme.spacing.sm };
 
-export function MessageList({
-    sessionId,
-    isTurnInProgress,
-}: {
+interface MessageListProps {
     sessionId: string;
     isTurnInProgress: boolean;
-}): ReactNode {
-    const { connection, cache, outbox } = useComputer();
-    const [history] = useState(() => new ChatHistory(sessionId, connection, cache));
-    // The computer takes a subscription to mean that the user is viewing the chat.
-    const isScreenActive = useIsScreenActive();
-    useEffect(() => (isScreenActive ? history.followSession() : undefined), [history, isScreenActive]);
+}
+
+export function MessageList({ sessionId, isTurnInProgress }: MessageListProps): ReactNode {
+    const { outbox } = useComputer();
+    const history = useChatHistory(sessionId);
     const { page, loadError, isSubscribing, isLoadingOlder } = useStore(history.store);
     const { rows, toggleGroup } = useChatRows(sessionId, page?.messages, isTurnInProgress);
     useEffect(() => {
@@ -52,6 +49,7 @@ export function MessageList({
         ({ item }: ListRenderItemInfo<ChatRow>) => (
             <View style={styles.row}>
                 {'content' in item && <MessageRow message={item} />}
+                {'block' in item && <AgentTextRow key={item.id} {...item} />}
                 {'callCount' in item && <ToolGroupRow {...item} onToggle={toggleGroup} />}
                 {'isSending' in item && <OutgoingRow message={item} />}
             </View>
@@ -73,6 +71,7 @@ export function MessageList({
                 testID="message-list"
                 data={rows}
                 renderItem={renderRow}
+                CellRendererComponent={ListCell}
                 keyExtractor={(row) => row.id}
                 getItemType={(row) => ('content' in row ? row.content.role : 'other')}
                 maintainVisibleContentPosition={SCROLL_ANCHORING}
@@ -86,26 +85,13 @@ export function MessageList({
                     <Spinner />
                 </View>
             )}
-            {!isFollowing && (
-                <View style={styles.latestButton}>
-                    <IconButton icon="arrow-down" label={chatStrings.showLatest} onPress={resumeFollowing} />
-                </View>
-            )}
+            {!isFollowing && <ScrollToEndButton label={chatStrings.showLatest} onPress={resumeFollowing} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create((theme) => ({
     list: { flex: 1, overflow: 'hidden' },
-    row: { paddingHorizontal: theme.spacing.lg, paddingVertical: 6 },
+    row: { paddingHorizontal: theme.spacing.lg, paddingVertical: 5 },
     olderSpinner: { position: 'absolute', top: theme.spacing.sm, alignSelf: 'center' },
-    latestButton: {
-        position: 'absolute',
-        right: theme.spacing.lg,
-        bottom: theme.spacing.sm,
-        borderRadius: theme.radii.pill,
-        borderWidth: 1,
-        borderColor: theme.colors.border,
-        backgroundColor: theme.colors.cardHeader,
-    },
 }));

@@ -4,13 +4,11 @@ import { ChatThumbnail } from '@/features/photos/ChatThumbnail';
 import { ResolvedQuestion } from '@/features/questions/ResolvedQuestion';
 import { useComputer } from '@/runtime/runtimeHooks';
 import { chatStrings } from '@/strings/chat';
-import { CopyButton } from './CopyButton';
 import { FailureNotice } from './FailureNotice';
-import { MarkdownBlocks } from './markdown/MarkdownBlocks';
 import { ToolCallCard } from './tools/ToolCallCard';
 import { UserBubble } from './UserBubble';
 
-export function MessageRow({ message: { id, sessionId, content, blocks = [] } }: { message: ChatMessage }): ReactNode {
+export function MessageRow({ message: { id, sessionId, content } }: { message: ChatMessage }): ReactNode {
     const { outbox } = useComputer();
     switch (content.role) {
         case 'user': {
@@ -27,13 +25,8 @@ export function MessageRow({ message: { id, sessionId, content, blocks = [] } }:
             );
         }
         case 'agent':
-            return (
-                <>
-                    <MarkdownBlocks key={id} blocks={blocks} variant="message" />
-                    {/* A selection cannot span blocks. */}
-                    {blocks.length > 1 && <CopyButton label={chatStrings.copyMessage} text={content.text.trim()} />}
-                </>
-            );
+            // Its blocks have rows of their own.
+            return null;
         case 'image':
             return <ChatThumbnail image={content.image} />;
         case 'tool':

@@ -28,7 +28,7 @@ export function applyDelta(messages: ChatMessage[], delta: DaemonEventBody<'mess
 function canStillChange({ content }: ChatMessage): boolean {
     return (
         (content.role === 'tool' && content.status === 'running') ||
-        (content.role === 'user' && content.delivery !== 'confirmed')
+        (content.role === 'user' && (content.delivery === 'queued' || content.delivery === 'sent'))
     );
 }
 
@@ -39,7 +39,9 @@ export function mergeSnapshot(loadedPage: ChatPage | undefined, snapshot: ChatPa
     if (!loadedPage || joinIndex <= 0) {
         return snapshot;
     }
-    const olderMessages = loadedPage.messages.slice(0, joinIndex);
+    // A failed message that has been sent again keeps its id, and moves to the end.
+    const snapshotIds = new Set(snapshot.messages.map(({ id }) => id));
+    const olderMessages = loadedPage.messages.slice(0, joinIndex).filter(({ id }) => !snapshotIds.has(id));
     const firstKeptIndex = olderMessages.findLastIndex(canStillChange) + 1;
     return {
         messages: [...olderMessages.slice(firstKeptIndex), ...snapshot.messages],

@@ -17,8 +17,13 @@ export function toAbsolutePath(path: string, workingDirectory: string): string {
     return ABSOLUTE_PATH_PATTERN.test(path) ? path : `${workingDirectory}/${path.replace(/^\.\//, '')}`;
 }
 
+/** Also true for `directory` itself. */
+export function isWithinDirectory(path: string, directory: string): boolean {
+    return path.startsWith(directory) && ['', '/', '\\'].includes(path.charAt(directory.length));
+}
+
 /** A path outside `workingDirectory` is returned as it is. */
 export function toRelativePath(path: string, workingDirectory: string): string {
-    const isInside = path.startsWith(workingDirectory) && /[\\/]/.test(path.charAt(workingDirectory.length));
+    const isInside = path !== workingDirectory && isWithinDirectory(path, workingDirectory);
     return isInside ? path.slice(workingDirectory.length + 1) : path;
 }

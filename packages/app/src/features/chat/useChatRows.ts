@@ -4,8 +4,13 @@ import { useStore } from 'zustand';
 import { useComputer } from '@/runtime/runtimeHooks';
 import { groupToolCalls, type ToolGroup } from './groupToolCalls';
 import type { OutgoingMessage } from './Outbox';
+import { type AgentTextBlock, splitAgentText } from './splitAgentText';
 
-export type ChatRow = ChatMessage | ToolGroup | OutgoingMessage;
+export type ChatRow = ChatMessage | AgentTextBlock | ToolGroup | OutgoingMessage;
+
+function splitRow(row: ChatMessage | ToolGroup): ChatRow[] {
+    return 'content' in row && row.content.role === 'agent' ? splitAgentText(row) : [row];
+}
 
 /** The stored messages with their tool calls grouped, then the messages that the computer has not stored yet. */
 export function useChatRows(
@@ -17,10 +22,15 @@ export function useChatRows(
     const [expandedGroupIds, setExpandedGroupIds] = useState<string[]>([]);
 
     const rows = useMemo((): ChatRow[] => {
+        const isBeingRetried = ({ id, content }: ChatMessage): boolean =>
+            content.role === 'user' &&
+            content.delivery === 'failed' &&
+            outgoingMessages.some((outgoing) => outgoing.id === id);
+        const storedMessages = messages?.filter((message) => !isBeingRetried(message)) ?? [];
         const isUnstored = (outgoing: OutgoingMessage): boolean =>
-            outgoing.sessionId === sessionId && !messages?.some(({ id }) => id === outgoing.id);
+            outgoing.sessionId === sessionId && !storedMessages.some(({ id }) => id === outgoing.id);
         return [
-            ...groupToolCalls(messages ?? [], isTurnInProgress, expandedGroupIds),
+            ...groupToolCalls(storedMessages, isTurnInProgress, expandedGroupIds).flatMap(splitRow),
             ...outgoingMessages.filter(isUnstored),
         ];
     }, [messages, isTurnInProgress, expandedGroupIds, outgoingMessages, sessionId]);

@@ -25,11 +25,11 @@ export function AttachedPhotos({ attachments }: { attachments: PhotoAttachments 
     }
     return (
         <View style={styles.container}>
-            {pickFailure?.isDenied === false && <Banner message={photoStrings.pickFailed} />}
-            {pickFailure?.isDenied && (
+            {pickFailure === 'unreadable' && <Banner message={photoStrings.pickFailed} />}
+            {pickFailure === 'denied' && (
                 <Banner
                     tone="neutral"
-                    message={photoStrings.permissionDenied[pickFailure.source]}
+                    message={photoStrings.cameraDenied}
                     action={{ label: commonStrings.openSettings, onPress: openSystemSettings }}
                 />
             )}

@@ -6,6 +6,7 @@ import type { SessionRoutes } from '@/features/sessions/routes';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { photoStrings } from '@/strings/chat';
 import { useChatImage } from './useChatImage';
+import { ZoomableView } from './ZoomableView';
 
 const IMAGE_STYLE = { flex: 1 };
 
@@ -14,13 +15,17 @@ export function ChatImageScreen({ route }: ScreenProps<SessionRoutes['ChatImage'
         <StackScreen title={photoStrings.imageTitle}>
             <QueryContent query={useChatImage(route.params.image)}>
                 {(uri) => (
-                    <Image
-                        source={uri}
-                        alt={photoStrings.imageTitle}
-                        contentFit="contain"
-                        cachePolicy="none"
-                        style={IMAGE_STYLE}
-                    />
+                    <ZoomableView>
+                        <Image
+                            source={uri}
+                            accessible
+                            accessibilityLabel={photoStrings.imageTitle}
+                            contentFit="contain"
+                            cachePolicy="none"
+                            allowDownscaling={false}
+                            style={IMAGE_STYLE}
+                        />
+                    </ZoomableView>
                 )}
             </QueryContent>
         </StackScreen>

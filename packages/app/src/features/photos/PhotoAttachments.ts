@@ -1,11 +1,11 @@
-import { type ComputerConnection, transferInChunks } from '@sidedesk/client';
-import { generateRandomId, MAX_PHOTO_BYTES, MAX_PHOTOS_PER_MESSAGE, ProtocolError } from '@sidedesk/protocol';
-import { toByteArray } from 'base64-js';
+import type { ComputerConnection } from '@sidedesk/client';
+import { generateRandomId, MAX_PHOTOS_PER_MESSAGE } from '@sidedesk/protocol';
 import { createStore } from 'zustand';
 import type { AppServices } from '@/services';
 import type { PhotoSource } from './photoPicker';
+import { uploadPhoto } from './uploadPhoto';
 
-export interface AttachedPhoto {
+interface AttachedPhoto {
     id: string;
     base64: string;
     uri: string;
@@ -15,17 +15,15 @@ export interface AttachedPhoto {
     cancellation: AbortController;
 }
 
-export interface PhotoAttachmentState {
+interface PhotoAttachmentState {
     photos: AttachedPhoto[];
     isPicking: boolean;
-    pickFailure?: { source: PhotoSource; isDenied: boolean };
+    pickFailure?: 'denied' | 'unreadable';
 }
 
 /** The photos of the message that is being written. Each is uploaded as soon as it is picked. */
 export class PhotoAttachments {
     readonly store = createStore<PhotoAttachmentState>(() => ({ photos: [], isPicking: false }));
-    /** The daemon takes one upload at a time. */
-    private lastUpload: Promise<void> = Promise.resolve();
 
     constructor(
         private readonly services: Pick<AppServices, 'photoPicker' | 'crypto'>,
@@ -40,16 +38,20 @@ export class PhotoAttachments {
         if (selection?.status === 'picked') {
             selection.photos.forEach((base64) => this.addPhoto(base64));
         } else {
-            this.store.setState({ pickFailure: { source, isDenied: selection?.status === 'denied' } });
+            this.store.setState({ pickFailure: selection?.status ?? 'unreadable' });
         }
         this.store.setState({ isPicking: false });
+    }
+
+    clearPickFailure(): void {
+        this.store.setState({ pickFailure: undefined });
     }
 
     retryFailedUploads(): void {
         this.store
             .getState()
             .photos.filter(({ error }) => error)
-            .forEach((photo) => this.queueUpload(photo));
+            .forEach((photo) => this.startUpload(photo));
     }
 
     removePhoto({ id, cancellation }: AttachedPhoto): void {
@@ -77,37 +79,21 @@ export class PhotoAttachments {
             cancellation: new AbortController(),
         };
         this.store.setState(({ photos }) => ({ photos: [...photos, photo] }));
-        this.queueUpload(photo);
+        this.startUpload(photo);
     }
 
-    private queueUpload(photo: AttachedPhoto): void {
-        this.updatePhoto(photo.id, { uploadedFraction: 0, error: undefined });
-        this.lastUpload = this.lastUpload
-            .then(() => this.uploadPhoto(photo))
-            .catch((error: unknown) => this.updatePhoto(photo.id, { error }));
-    }
-
-    private async uploadPhoto(photo: AttachedPhoto): Promise<void> {
-        const photoBytes = toByteArray(photo.base64);
-        const totalByteCount = photoBytes.length;
-        if (totalByteCount > MAX_PHOTO_BYTES) {
-            throw new ProtocolError('image_too_large', `A photo of ${totalByteCount} bytes exceeds ${MAX_PHOTO_BYTES}`);
-        }
-        await transferInChunks({
-            totalByteCount,
-            signal: photo.cancellation.signal,
-            transferChunk: (offset, byteCount) => {
-                const bytes = photoBytes.subarray(offset, offset + byteCount);
-                return this.connection.sendRequest('image.upload', {
-                    imageId: photo.id,
-                    offset,
-                    totalByteCount,
-                    bytes,
-                });
-            },
-            onProgress: (byteCount) => this.updatePhoto(photo.id, { uploadedFraction: byteCount / totalByteCount }),
-        });
-        this.onUploaded(photo);
+    private startUpload(photo: AttachedPhoto): void {
+        const { id, base64, cancellation } = photo;
+        this.updatePhoto(id, { uploadedFraction: 0, error: undefined });
+        uploadPhoto(this.connection, {
+            imageId: id,
+            base64,
+            signal: cancellation.signal,
+            onProgress: (uploadedFraction) => this.updatePhoto(id, { uploadedFraction }),
+        }).then(
+            () => this.onUploaded(photo),
+            (error: unknown) => this.updatePhoto(id, { error }),
+        );
     }
 
     private updatePhoto(photoId: string, changes: Partial<AttachedPhoto>): void {

@@ -4,5 +4,6 @@ export type PhotoSource = 'camera' | 'library';
 export type PhotoSelection = { status: 'picked'; photos: string[] } | { status: 'denied' };
 
 export interface PhotoPicker {
+    /** Only the camera needs a permission. */
     pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoSelection>;
 }

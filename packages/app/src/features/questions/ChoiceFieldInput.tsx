@@ -79,6 +79,8 @@ export function ChoiceFieldInput({
                 maxLength={MAX_PROMPT_LENGTH}
                 readOnly={isDisabled}
                 secureTextEntry={isSecret}
+                autoCapitalize={isSecret ? 'none' : 'sentences'}
+                autoCorrect={!isSecret}
                 onChangeText={(newText) =>
                     onChange({ choiceIndexes: isMultiSelect ? choiceIndexes : [], text: newText })
                 }

@@ -54,13 +54,13 @@ export function QuestionContent({ question, values, isDisabled, onChangeValues }
         return (
             <ScrollArea>
                 {question.omittedLength !== undefined && <TruncationNotice omittedLength={question.omittedLength} />}
-                <MarkdownBlocks blocks={question.blocks} variant="body" />
+                <MarkdownBlocks blocks={question.blocks} />
             </ScrollArea>
         );
     }
     if (question.kind === 'choice') {
         return (
-            <ScrollArea>
+            <ScrollArea maxHeight={480}>
                 {question.fields.map((field, fieldIndex) => (
                     <ChoiceFieldInput
                         key={fieldIndex}

@@ -28,7 +28,7 @@ export function ResolvedQuestion({ question }: { question: Question }): ReactNod
                     />
                 )}
             </View>
-            {question.kind === 'plan' && isPlanShown && <MarkdownBlocks blocks={question.blocks} variant="body" />}
+            {question.kind === 'plan' && isPlanShown && <MarkdownBlocks blocks={question.blocks} />}
         </View>
     );
 }

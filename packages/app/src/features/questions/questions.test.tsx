@@ -1,19 +1,10 @@
 import { ProtocolError } from '@sidedesk/protocol';
 import { pressButton, renderPairedApp, typeText } from '@test/renderApp';
+import { renderChat } from '@test/renderChat';
 import { createQuestion, createSession } from '@test/sessionFixtures';
 import { screen, waitFor } from '@testing-library/react-native';
 
 const HELLO = { sessions: [createSession()], pendingQuestions: [createQuestion()] };
-
-async function openChat(script) {
-    const app = await renderPairedApp({
-        'session.subscribe': ({ sessionId }, daemon) =>
-            daemon.sendEvent('message.snapshot', { sessionId, messages: [], hasOlderMessages: false }),
-        ...script,
-    });
-    await pressButton(/Waiting/);
-    return app;
-}
 
 it('pins a question with its command and risk', async () => {
     await renderPairedApp({ hello: HELLO });
@@ -43,7 +34,7 @@ it('keeps the card until the computer confirms the answer', async () => {
 });
 
 it('sends typed text as the answer to the displayed question', async () => {
-    const { daemon } = await openChat({ hello: HELLO });
+    const { daemon } = await renderChat([], { hello: HELLO });
 
     await typeText('Message', 'use yarn');
     await pressButton('Send');
@@ -54,7 +45,7 @@ it('sends typed text as the answer to the displayed question', async () => {
 });
 
 it('sends text as an ordinary message when a question arrives just before Send', async () => {
-    const { daemon } = await openChat({ hello: { ...HELLO, pendingQuestions: [] } });
+    const { daemon } = await renderChat([], { hello: { ...HELLO, pendingQuestions: [] } });
     await typeText('Message', 'yes, and update the docs');
     const questionTime = Date.now() + 3000;
     const clock = jest.spyOn(Date, 'now').mockReturnValue(questionTime);
@@ -69,7 +60,7 @@ it('sends text as an ordinary message when a question arrives just before Send',
 });
 
 it('keeps a text answer that the computer refused', async () => {
-    await openChat({
+    await renderChat([], {
         hello: HELLO,
         'session.send': () => Promise.reject(new ProtocolError('question_not_pending', '')),
     });
@@ -88,7 +79,7 @@ it('spells out characters that could disguise a command', async () => {
 });
 
 it('disables the card of a question that was answered on the watch', async () => {
-    const { daemon } = await openChat({ hello: HELLO });
+    const { daemon } = await renderChat([], { hello: HELLO });
     await waitFor(() => expect(screen.getByRole('button', { name: 'Allow' })).toBeEnabled());
     const resolution = {
         state: 'answered',
@@ -115,4 +106,14 @@ it('offers options with long labels in a sheet', async () => {
     await pressButton(longOption.label);
 
     await waitFor(() => expect(daemon.listReceived('answer')).toMatchObject([{ answer: { optionId: 'project' } }]));
+});
+
+it('answers the second of two pending questions first', async () => {
+    const pendingQuestions = [createQuestion(), createQuestion({ id: 'question-2' })];
+    const { daemon } = await renderChat([], { hello: { ...HELLO, pendingQuestions } });
+
+    await pressButton(/^1 of 2/);
+    await pressButton('Deny');
+
+    await waitFor(() => expect(daemon.listReceived('answer')).toMatchObject([{ questionId: 'question-2' }]));
 });

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type AgentSummary, hasErrorCode, type SessionSettings, type SharedDirectory } from '@sidedesk/protocol';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -21,6 +22,8 @@ import { AgentOptionPicker } from './AgentOptionPicker';
 import { AgentPicker } from './AgentPicker';
 import { useAgentOptions } from './useAgentOptions';
 
+const DRAFT_KEY = 'draft/newSession';
+
 interface NewSessionFormProps {
     agents: AgentSummary[];
     directories: SharedDirectory[];
@@ -35,8 +38,8 @@ export function NewSessionForm({ agents, directories, defaultAgent, defaultPath 
     const openTerminal = useOpenTerminal();
     const [agentId, setAgentId] = useState(defaultAgent.id);
     const [workingDirectory, setWorkingDirectory] = useState(defaultPath);
-    const [text, setText] = useSavedText('draft/newSession');
-    const attachments = usePhotoAttachments();
+    const [text, setText] = useSavedText(DRAFT_KEY);
+    const attachments = usePhotoAttachments(DRAFT_KEY);
     const [settings, setSettings] = useState<SessionSettings>({});
     const starting = useDaemonMutation('session.start');
     const agent = agents.find(({ id }) => id === agentId) ?? defaultAgent;
@@ -63,6 +66,7 @@ export function NewSessionForm({ agents, directories, defaultAgent, defaultPath 
             {
                 onSuccess: ({ session }) => {
                     setText('');
+                    attachments.removeAllPhotos();
                     navigation.dispatch(StackActions.replace('Chat', { sessionId: session.id }));
                 },
             },
@@ -87,7 +91,7 @@ export function NewSessionForm({ agents, directories, defaultAgent, defaultPath 
                             selectedId={modelId}
                             onSelect={(id) => setSettings({ ...settings, modelId: id })}
                         />
-                        <TourTarget hintId="agentOptions">
+                        <TourTarget hintId="agentOptions" style={styles.tourTarget}>
                             <AgentOptionPicker
                                 caption={sessionStrings.mode}
                                 icon="shield-outline"
@@ -141,3 +145,8 @@ export function NewSessionForm({ agents, directories, defaultAgent, defaultPath 
         </>
     );
 }
+
+const styles = StyleSheet.create((theme) => ({
+    // Keeps the tour's ring clear of the caption.
+    tourTarget: { margin: -theme.spacing.sm, padding: theme.spacing.sm },
+}));

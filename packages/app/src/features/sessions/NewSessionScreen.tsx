@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
 import { StackScreen } from '@/components/StackScreen';
+import { isWithinDirectory } from '@/features/chat/chatPaths';
 import { NothingSharedState } from '@/features/sharing/NothingSharedState';
 import { useDaemonQuery } from '@/runtime/daemonHooks';
 import { useComputer } from '@/runtime/runtimeHooks';
@@ -19,8 +20,9 @@ export function NewSessionScreen(): ReactNode {
         const [lastSession] = overview.getState().sessions;
         const installedAgents = agents.filter((agent) => agent.isInstalled);
         const defaultAgent = installedAgents.find(({ id }) => id === lastSession?.agentId) ?? installedAgents[0];
-        const isLastPathShared = directories.some(({ path }) => lastSession?.workingDirectory.startsWith(path));
-        const defaultPath = isLastPathShared ? lastSession?.workingDirectory : directories[0]?.path;
+        const isLastPathShared =
+            lastSession && directories.some(({ path }) => isWithinDirectory(lastSession.workingDirectory, path));
+        const defaultPath = isLastPathShared ? lastSession.workingDirectory : directories[0]?.path;
 
         if (!defaultAgent) {
             return (

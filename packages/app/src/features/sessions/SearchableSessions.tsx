@@ -16,10 +16,13 @@ import { sessionStrings } from '@/strings/sessions';
 import { appTheme } from '@/theme/appTheme';
 import { AgentListRow } from './AgentListRow';
 import { type AgentRow, buildSessionRows } from './buildAgentRows';
+import { ListCell } from './ListCell';
 import { useFilteredSessions } from './useFilteredSessions';
 
+/** A button and the space around it. */
+const BUTTON_ROW_HEIGHT = 72;
 /** The bottom padding lets the last row scroll clear of the floating button. */
-const LIST_CONTENT_STYLE = { paddingHorizontal: appTheme.spacing.lg, paddingBottom: 72 };
+const LIST_CONTENT_STYLE = { paddingHorizontal: appTheme.spacing.lg, paddingBottom: BUTTON_ROW_HEIGHT };
 
 interface SearchableSessionsProps {
     isArchived: boolean;
@@ -33,9 +36,9 @@ function renderRow({ item, index }: ListRenderItemInfo<AgentRow>): React.JSX.Ele
     return <AgentListRow row={item} index={index} />;
 }
 
-/** Keeps the field of a pinned question above the keyboard. */
+/** Keeps the field of a pinned question, and the buttons under it, above the keyboard. */
 function renderScrollView(props: ScrollViewProps): React.JSX.Element {
-    return <KeyboardAwareScrollView {...props} />;
+    return <KeyboardAwareScrollView {...props} bottomOffset={BUTTON_ROW_HEIGHT} />;
 }
 
 export function SearchableSessions({
@@ -101,6 +104,7 @@ export function SearchableSessions({
                     testID="session-list"
                     data={rows}
                     renderItem={renderRow}
+                    CellRendererComponent={ListCell}
                     keyExtractor={(row) => row.key}
                     getItemType={(row) => row.type}
                     renderScrollComponent={renderScrollView}

@@ -52,5 +52,6 @@ export function KeyboardField({ ref, onEdit }: KeyboardFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    field: { position: 'absolute', width: '100%', height: 1, opacity: 0, pointerEvents: 'none' },
+    // Not `pointerEvents: 'none'`: on iOS that disables user interaction, which a field needs to take the focus.
+    field: { position: 'absolute', width: '100%', height: 1, opacity: 0 },
 });

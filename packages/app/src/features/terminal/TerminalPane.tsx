@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ErrorState } from '@/components/ErrorState';
-import { IconButton } from '@/components/IconButton';
 import { PendingState } from '@/components/PendingState';
+import { ScrollToEndButton } from '@/features/chat/ScrollToEndButton';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { terminalStrings } from '@/strings/terminal';
 import { computeGridSize, type Dimensions, GRID_PADDING } from './gridGeometry';
@@ -72,13 +72,7 @@ export function TerminalPane({ summary, font, onClose }: TerminalPaneProps): Rea
                 {renderGrid()}
                 <HistoryStrip terminal={terminal} />
                 {!scroll.isFollowing && (
-                    <View style={styles.jumpButton}>
-                        <IconButton
-                            icon="arrow-down"
-                            label={terminalStrings.jumpToLatest}
-                            onPress={scroll.followOutput}
-                        />
-                    </View>
+                    <ScrollToEndButton label={terminalStrings.jumpToLatest} onPress={scroll.followOutput} />
                 )}
             </View>
             <View>
@@ -101,13 +95,4 @@ const styles = StyleSheet.create((theme, { insets }) => ({
         paddingTop: insets.top,
     },
     viewport: { flex: 1, overflow: 'hidden', paddingTop: GRID_PADDING, paddingLeft: GRID_PADDING },
-    jumpButton: {
-        position: 'absolute',
-        right: theme.spacing.md,
-        bottom: theme.spacing.md,
-        borderRadius: theme.radii.pill,
-        borderWidth: 1,
-        borderColor: theme.colors.border,
-        backgroundColor: theme.colors.cardHeader,
-    },
 }));

@@ -6,18 +6,12 @@ import { getRunStyle } from './runStyle';
 // Each render of a run calls `getRunStyle`.
 jest.mock('./runStyle', () => ({ getRunStyle: jest.fn() }));
 
-// Stands in for the screens that hand a purpose or a terminal to the Terminal tab.
+// Stands in for the screens that hand a purpose to the Terminal tab.
 jest.mock('@/features/more/MoreScreen', () => ({
     MoreScreen: () => {
         const { Button } = require('@/components/Button');
-        const { AgentTerminalList } = require('./AgentTerminalList');
         const openTerminal = require('./useOpenTerminal').useOpenTerminal();
-        return (
-            <>
-                <Button label="Pull" onPress={() => openTerminal({ type: 'pull', repositoryPath: '/home/ada/shop' })} />
-                <AgentTerminalList />
-            </>
-        );
+        return <Button label="Pull" onPress={() => openTerminal({ type: 'pull', repositoryPath: '/home/ada/shop' })} />;
     },
 }));
 
@@ -209,7 +203,7 @@ it('opens one terminal each time that it is handed a purpose', async () => {
 it('shows the terminal of an agent that is chosen from the list', async () => {
     await showTerminal();
 
-    openTab('More');
+    openTab('Agents');
     await pressButton(/Aider/);
     await layOutViewport();
 

@@ -16,8 +16,9 @@ interface ChatDraft {
 /** The message that is being written. `questionId` is that of the question displayed above the composer. */
 export function useChatDraft(sessionId: string, questionId: string | undefined): ChatDraft {
     const { outbox, overview } = useComputer();
-    const attachments = usePhotoAttachments();
-    const [text, setText] = useSavedText(`draft/${sessionId}`);
+    const draftKey = `draft/${sessionId}`;
+    const attachments = usePhotoAttachments(draftKey);
+    const [text, setText] = useSavedText(draftKey);
     const timesRef = useRef({ questionShownAt: 0, typingStartedAt: 0 });
 
     useLayoutEffect(() => {

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
@@ -6,6 +6,9 @@ import { CodeSpans } from '@/components/CodeSpans';
 import { chatStrings } from '@/strings/chat';
 import { CopyButton } from '../CopyButton';
 import { useSyntaxSpans } from '../useSyntaxSpans';
+
+/** A streamed token changes the last line only. */
+const CodeLine = memo(CodeSpans);
 
 interface FencedCodeProps {
     text: string;
@@ -35,7 +38,7 @@ export function FencedCode({ text, language, title = language }: FencedCodeProps
                     {text.split('\n').map((line, index) => (
                         <Fragment key={index}>
                             {index > 0 && '\n'}
-                            <CodeSpans text={line} syntaxSpans={spansByLine[index]} />
+                            <CodeLine text={line} syntaxSpans={spansByLine[index]} />
                         </Fragment>
                     ))}
                 </AppText>

@@ -1,5 +1,5 @@
 import type { MarkdownBlock } from '@sidedesk/protocol';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
@@ -38,8 +38,8 @@ function BlockContent({ block, variant }: BlockProps): ReactNode {
     }
 }
 
-/** A streamed token replaces the last block only, and the others do not render again. */
-const PositionedBlock = memo(function PositionedBlock({ block, variant }: BlockProps): ReactNode {
+/** A block with its list marker or quotation bar. */
+export function IndentedBlock({ block, variant }: BlockProps): ReactNode {
     const { listDepth = 0, listMarker, isQuoted } = block;
     const content = <BlockContent block={block} variant={variant} />;
     if (listDepth === 0) {
@@ -53,19 +53,13 @@ const PositionedBlock = memo(function PositionedBlock({ block, variant }: BlockP
             <View style={styles.listContent}>{content}</View>
         </View>
     );
-});
+}
 
-export function MarkdownBlocks({
-    blocks,
-    variant,
-}: {
-    blocks: MarkdownBlock[];
-    variant: BlockProps['variant'];
-}): ReactNode {
+export function MarkdownBlocks({ blocks }: { blocks: MarkdownBlock[] }): ReactNode {
     return (
         <View style={styles.blocks}>
             {blocks.map((block, index) => (
-                <PositionedBlock key={index} block={block} variant={variant} />
+                <IndentedBlock key={index} block={block} variant="body" />
             ))}
         </View>
     );
