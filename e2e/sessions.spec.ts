@@ -3,18 +3,18 @@ import { createFakeAgent } from '@sidedesk/fakes/agent/createFakeAgent';
 import { createFakeClaudeConversation } from '@sidedesk/fakes/agent/createFakeClaudeConversation';
 import { readFakeAgentLog, startTestDaemon } from '@sidedesk/harness/testDaemon';
 import { writeFileWithParents } from '@sidedesk/harness/testHome';
-import { expect, test } from './support/fixtures';
+import { expect, test } from './support/pairedFixtures';
 
 test.use({
     daemon: async ({}, provide) => provide(await startTestDaemon({ agents: [createFakeAgent(), ...BUILT_IN_AGENTS] })),
 });
 
-test('finds a session from the computer by search, and shows its history', async ({ phone, daemon }) => {
+test('finds a session from the computer by search, and shows its history', async ({ phone, daemon, openPairedApp }) => {
     createFakeClaudeConversation(daemon.home, 'Fix the cart').appendMessages([
         { type: 'assistant', content: 'The cart works again.' },
     ]);
     createFakeClaudeConversation(daemon.home, 'Write the README');
-    await phone.pairWithDaemon(daemon);
+    await openPairedApp();
     await expect(phone.getText('Write the README')).toBeVisible();
 
     await phone.getField('Search sessions').fill('cart');
@@ -24,13 +24,14 @@ test('finds a session from the computer by search, and shows its history', async
     await expect(phone.getText('The cart works again.')).toBeVisible();
 });
 
-test('opens a session that is older than the first page', async ({ phone, daemon }) => {
+test('opens a session that is older than the first page', async ({ phone, daemon, client, openPairedApp }) => {
     createFakeClaudeConversation(daemon.home, 'Fix the cart');
-    await phone.pairWithDaemon(daemon);
-    Array.from({ length: 250 }, (_, index) => createFakeClaudeConversation(daemon.home, `Task ${index}`));
-    await phone.openApp();
-    await expect(phone.getText(/^Task/).first()).toBeVisible();
-    await phone.openApp();
+    Array.from({ length: 120 }, (_, index) => createFakeClaudeConversation(daemon.home, `Task ${index}`));
+    // A new connection makes the daemon look for conversations.
+    client.reconnect();
+    const filter = { searchText: '', isArchived: false, offset: 120 };
+    await expect.poll(async () => (await client.sendRequest('session.list', filter)).sessions).toHaveLength(1);
+    await openPairedApp();
 
     await expect(async () => {
         await phone.page.getByTestId('session-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
@@ -41,10 +42,10 @@ test('opens a session that is older than the first page', async ({ phone, daemon
     await expect(phone.getField('Message')).toBeVisible();
 });
 
-test('says why the composer is unavailable until the terminal closes', async ({ phone, daemon }) => {
+test('says why the composer is unavailable until the terminal closes', async ({ phone, daemon, openPairedApp }) => {
     const conversation = createFakeClaudeConversation(daemon.home, 'Fix the cart');
     conversation.setTerminalStatus('busy');
-    await phone.pairWithDaemon(daemon);
+    await openPairedApp();
     await phone.tapButton(/^Fix the cart.*Running/);
     await expect(phone.getText(/Quit it there to continue here/)).toBeVisible();
 
@@ -53,10 +54,10 @@ test('says why the composer is unavailable until the terminal closes', async ({ 
     await expect(phone.getField('Message')).toBeVisible();
 });
 
-test('loads older messages when the chat is scrolled up', async ({ phone, daemon }) => {
+test('loads older messages when the chat is scrolled up', async ({ phone, daemon, openPairedApp }) => {
     const messages = Array.from({ length: 120 }, (_, index) => ({ type: 'assistant', content: `Reply ${index}` }));
     createFakeClaudeConversation(daemon.home, 'Fix the cart').appendMessages(messages);
-    await phone.pairWithDaemon(daemon);
+    await openPairedApp();
     await phone.tapButton(/^Fix the cart/);
     await expect(phone.getText('Reply 119')).toBeInViewport();
 
@@ -66,8 +67,12 @@ test('loads older messages when the chat is scrolled up', async ({ phone, daemon
     }).toPass({ intervals: [100] });
 });
 
-test('starts in the selected mode, and still shows it after an app restart', async ({ phone, daemon }) => {
-    await phone.pairWithDaemon(daemon);
+test('starts in the selected mode, and still shows it after an app restart', async ({
+    phone,
+    daemon,
+    openPairedApp,
+}) => {
+    await openPairedApp();
     await phone.tapButton('New session');
     await phone.tapButton(/^Default/);
     await phone.tapButton(/^Plan/);
@@ -82,9 +87,9 @@ test('starts in the selected mode, and still shows it after an app restart', asy
     expect(readFakeAgentLog(daemon.home)).toContain('mode: plan');
 });
 
-test('opens an agent without a chat in a terminal', async ({ phone, daemon }) => {
+test('opens an agent without a chat in a terminal', async ({ phone, daemon, openPairedApp }) => {
     writeFileWithParents(`${daemon.home.binDirectory}/aider`, '#!/bin/sh\necho aider-started\nexec cat\n', 0o755);
-    await phone.pairWithDaemon(daemon);
+    await openPairedApp();
     await phone.tapButton('New session');
 
     await phone.tapButton('Demo agent');
@@ -94,18 +99,8 @@ test('opens an agent without a chat in a terminal', async ({ phone, daemon }) =>
     await expect(phone.getText(/aider-started/)).toBeVisible();
 });
 
-test('names the cause of a failure in the list', async ({ phone, daemon }) => {
-    await phone.pairWithDaemon(daemon);
-    await phone.startFirstSession('/signed-out');
-
-    await phone.tapButton('Back');
-
-    await expect(phone.getButton(/Demo agent · Signed out Failed/)).toBeVisible();
-});
-
-test('opens a sign-in terminal for an agent that is signed out', async ({ phone, daemon }) => {
-    await phone.pairWithDaemon(daemon);
-    await phone.startFirstSession('/signed-out');
+test('opens a sign-in terminal for an agent that is signed out', async ({ phone, openChat }) => {
+    await openChat('/signed-out', 'Signed out Failed');
 
     await phone.tapButton('Sign in from a terminal');
 
@@ -113,10 +108,8 @@ test('opens a sign-in terminal for an agent that is signed out', async ({ phone,
 });
 
 test.describe('session options', () => {
-    test.beforeEach(async ({ phone, daemon }) => {
-        await phone.pairWithDaemon(daemon);
-        await phone.startFirstSession('/ask ls');
-        await expect(phone.getText('Waiting')).toBeVisible();
+    test.beforeEach(async ({ phone, openChat }) => {
+        await openChat('/ask ls', 'Waiting');
         await phone.tapButton('Session options');
     });
 

@@ -1,6 +1,8 @@
 import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from './support/fixtures';
+import { TEST_TERMINAL_SIZE } from '@sidedesk/harness/TestTerminal';
+import { expect, test } from './support/pairedFixtures';
+import { dragFingers, spreadFingers } from './support/touchGestures';
 
 const CELL_WIDTH = 7.2;
 
@@ -8,11 +10,11 @@ function getLine(phone, text) {
     return phone.page.getByTestId('terminal-grid').getByText(text, { exact: true }).first();
 }
 
-async function openShell(phone, directoryName) {
-    await phone.tapButton('New terminal');
-    await phone.page.getByRole('dialog').getByRole('button', { name: directoryName }).click();
-    await expect(phone.page.getByRole('dialog')).toBeHidden();
-    await expect(getLine(phone, '$')).toBeVisible();
+/** Inserts `command` at once, which is faster than typing it. */
+async function runCommand(phone, command) {
+    await phone.getField('Terminal input').focus();
+    await phone.page.keyboard.insertText(command);
+    await phone.page.keyboard.press('Enter');
 }
 
 async function typeKeys(phone, keys) {
@@ -24,26 +26,12 @@ async function getCellPoint(phone, lineText, column = 0) {
     return { x: x + (column + 0.5) * CELL_WIDTH, y: y + height / 2 };
 }
 
-/** Puts one finger on each of `startPoints`, waits for `beforeMove`, and drags them to `endPoints`. */
-async function dragFingers({ page }, startPoints, endPoints, beforeMove) {
-    const session = await page.context().newCDPSession(page);
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: startPoints });
-    await beforeMove?.();
-    for (let step = 1; step <= 10; step += 1) {
-        const touchPoints = startPoints.map(({ x, y }, index) => ({
-            x: x + ((endPoints[index].x - x) * step) / 10,
-            y: y + ((endPoints[index].y - y) * step) / 10,
-        }));
-        await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
-    }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
-test.beforeEach(async ({ phone, daemon, link }) => {
+test.beforeEach(async ({ phone, daemon, client, openPairedApp }) => {
     appendFileSync(join(daemon.home.homeDirectory, '.bash_profile'), "PS1='$ '\n");
-    await phone.pairWithDaemon(daemon, [link.address]);
+    await client.sendRequest('term.open', { purpose: { type: 'shell' }, size: TEST_TERMINAL_SIZE });
+    await openPairedApp();
     await phone.openTab('Terminal');
-    await openShell(phone, 'Home folder');
+    await expect(getLine(phone, '$')).toBeVisible();
 });
 
 test('removes the control characters of a paste and types the rest', async ({ phone }) => {
@@ -57,7 +45,11 @@ test('removes the control characters of a paste and types the rest', async ({ ph
 
 test('keeps the screens of two terminals apart', async ({ phone }) => {
     await typeKeys(phone, 'echo first\n');
-    await openShell(phone, 'corner-shop');
+    await expect(getLine(phone, 'first')).toBeVisible();
+    await phone.tapButton('New terminal');
+    await phone.tapButton(/^corner-shop/);
+    await expect(phone.getButton('Close bash · corner-shop')).toBeVisible();
+    await expect(getLine(phone, '$')).toBeVisible();
     await typeKeys(phone, 'basename $PWD\n');
     await expect(getLine(phone, 'corner-shop')).toBeVisible();
 
@@ -75,7 +67,7 @@ test('closes a terminal after a confirmation', async ({ phone }) => {
 });
 
 test('reattaches after a disconnection and shows what was printed meanwhile', async ({ phone, daemon, link }) => {
-    await typeKeys(phone, 'echo waiting; until [ -e go ]; do sleep 0.1; done; echo finished\n');
+    await runCommand(phone, 'echo waiting; until [ -e go ]; do sleep 0.1; done; echo finished');
     await expect(getLine(phone, 'waiting')).toBeVisible();
 
     link.stop();
@@ -136,7 +128,7 @@ test('loads the oldest lines when they are scrolled to', async ({ phone }) => {
 });
 
 test('does not move scrolled-back lines when output arrives', async ({ phone, daemon }) => {
-    await typeKeys(phone, "seq 200; until [ -e go ]; do sleep 0.1; done; seq 50; printf '\\e]0;Done\\a'; read\n");
+    await runCommand(phone, "seq 200; until [ -e go ]; do sleep 0.1; done; seq 50; printf '\\e]0;Done\\a'; read");
     await expect(getLine(phone, '200')).toBeInViewport();
     await phone.page.getByTestId('terminal-grid').evaluate((element) => (element.scrollTop = 1400));
     await expect(getLine(phone, '100')).toBeInViewport();
@@ -149,17 +141,17 @@ test('does not move scrolled-back lines when output arrives', async ({ phone, da
 });
 
 test('copies cells across rows after a long press', async ({ phone }) => {
-    await typeKeys(phone, "printf 'one two\\nthree four\\n'\n");
+    await runCommand(phone, "printf 'one two\\nthree four\\n'");
     const [start, end] = [await getCellPoint(phone, 'one two', 5), await getCellPoint(phone, 'three four', 4)];
 
-    await dragFingers(phone, [start], [end], () => expect(phone.getButton('Copy')).toBeVisible());
+    await dragFingers(phone.page, [start], [end], () => expect(phone.getButton('Copy')).toBeVisible());
     await phone.tapButton('Copy');
 
     await expect.poll(() => phone.page.evaluate(() => globalThis.fakeServices.clipboard.readText())).toBe('two\nthree');
 });
 
 test('opens a tapped link', async ({ phone }) => {
-    await typeKeys(phone, 'echo https://example.com/docs\n');
+    await runCommand(phone, 'echo https://example.com/docs');
     const { x, y } = await getCellPoint(phone, 'https://example.com/docs', 3);
     const message = phone.page.waitForEvent('console', (event) => event.text().startsWith('A phone would open'));
 
@@ -169,19 +161,18 @@ test('opens a tapped link', async ({ phone }) => {
 });
 
 test('scrolls a full-screen program with a swipe', async ({ phone }) => {
-    await typeKeys(phone, "printf '\\e[?1049h\\e[Hready\\n'; read -rsn3 key; echo ${key:1}; read -s\n");
+    await runCommand(phone, "printf '\\e[?1049h\\e[Hready\\n'; read -rsn3 key; echo ${key:1}; read -s");
     await expect(getLine(phone, 'ready')).toBeVisible();
 
-    await dragFingers(phone, [{ x: 200, y: 550 }], [{ x: 200, y: 200 }]);
+    await dragFingers(phone.page, [{ x: 200, y: 550 }], [{ x: 200, y: 200 }]);
 
     await expect(getLine(phone, '[B')).toBeVisible();
 });
 
 test('has fewer columns after a pinch that enlarges the font', async ({ phone }) => {
-    await typeKeys(phone, 'until [ $(tput cols) -lt 45 ]; do sleep 0.1; done; echo narrow\n');
-    const createPoints = (...positions) => positions.map((x) => ({ x, y: 400 }));
+    await runCommand(phone, 'until [ $(tput cols) -lt 45 ]; do sleep 0.1; done; echo narrow');
 
-    await dragFingers(phone, createPoints(160, 240), createPoints(60, 340));
+    await spreadFingers(phone.page);
 
     await expect(getLine(phone, 'narrow')).toBeVisible();
 });

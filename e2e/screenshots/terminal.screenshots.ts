@@ -1,6 +1,10 @@
+import assert from 'node:assert';
 import { appendFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from '../support/fixtures';
+import { mock } from 'node:test';
+import { TerminalViewers } from '@sidedesk/daemon/terminal/TerminalViewers';
+import { openShell } from '@sidedesk/harness/TestTerminal';
+import { expect, test } from '../support/pairedFixtures';
 
 const SAMPLE_OUTPUT = [
     '╭──────────────────────────────╮',
@@ -12,18 +16,19 @@ const SAMPLE_OUTPUT = [
     '',
 ].join('\n');
 
-test('terminal', async ({ phone, daemon, link, saveScreenshot }) => {
+test('terminal', async ({ phone, daemon, link, openPairedApp, saveScreenshot }) => {
     const { page } = phone;
     const typeKeys = (keys) => phone.getField('Terminal input').pressSequentially(keys);
     appendFileSync(join(daemon.home.homeDirectory, '.bash_profile'), String.raw`PS1='\[\e[34m\]\W\[\e[m\] $ '`);
     writeFileSync(join(daemon.home.projectDirectory, 'test.log'), SAMPLE_OUTPUT);
-    await phone.pairWithDaemon(daemon, [link.address]);
+    await openPairedApp();
     await phone.openTab('Terminal');
     await saveScreenshot('terminal-empty');
 
     await phone.tapButton('New terminal');
     await saveScreenshot('terminal-new');
     await phone.tapButton(/^corner-shop/);
+    await expect(page.getByTestId('terminal-grid')).toContainText('$');
     await typeKeys('git status -sb\n');
     await expect(phone.getText('??')).toBeVisible();
     await typeKeys('cat test.log\n');
@@ -63,4 +68,23 @@ test('terminal', async ({ phone, daemon, link, saveScreenshot }) => {
     await phone.tapButton('Cancel');
     link.stop();
     await saveScreenshot('terminal-offline');
+});
+
+test('terminal in use on another device', async ({ phone, client, link, openPairedApp, saveScreenshot }) => {
+    await (await openShell(client)).runCommand('seq 5000');
+    await openPairedApp();
+    mock.method(TerminalViewers.prototype, 'addViewer', () => assert.fail('Simulated failure'), { times: 1 });
+    await phone.openTab('Terminal');
+    await expect(phone.getButton('Try again')).toBeVisible();
+    await saveScreenshot('terminal-attach-error');
+
+    await phone.tapButton('Try again');
+    await expect(phone.getText('Sized for another device')).toBeVisible();
+    await saveScreenshot('terminal-other-size');
+
+    await phone.tapButton('Fit here');
+    await expect(phone.getText('Sized for another device')).toBeHidden();
+    link.discardTraffic();
+    await phone.page.getByTestId('terminal-grid').evaluate((element) => (element.scrollTop = 200));
+    await saveScreenshot('terminal-loading-history');
 });
