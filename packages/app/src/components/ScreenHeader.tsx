@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { TourTarget } from '@/features/tours/TourTarget';
+import type { TourHintId } from '@/strings/tours';
 import { AppText } from './AppText';
 
 interface ScreenHeaderProps {
@@ -8,15 +10,23 @@ interface ScreenHeaderProps {
     subtitle?: ReactNode;
     leading: ReactNode;
     trailing?: ReactNode;
+    titleHintId?: TourHintId;
     isCentered?: boolean;
 }
 
-export function ScreenHeader({ title, subtitle, leading, trailing, isCentered }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+    title,
+    subtitle,
+    leading,
+    trailing,
+    titleHintId,
+    isCentered,
+}: ScreenHeaderProps): ReactNode {
     return (
         <View style={styles.bar}>
             <View style={styles.row}>
                 <View style={styles.side}>{leading}</View>
-                <View style={styles.titles}>
+                <TourTarget hintId={titleHintId} style={styles.titles}>
                     <AppText
                         variant="header"
                         role="heading"
@@ -27,7 +37,7 @@ export function ScreenHeader({ title, subtitle, leading, trailing, isCentered }:
                         {title}
                     </AppText>
                     {subtitle}
-                </View>
+                </TourTarget>
                 <View style={styles.side}>{trailing}</View>
             </View>
         </View>

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ComputerSwitcher } from '@/features/computers/ComputerSwitcher';
-import { TourTarget } from '@/features/tours/TourTarget';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ConnectionSummary } from './ConnectionSummary';
 import { Logo } from './Logo';
@@ -21,13 +20,10 @@ export function TabScreen({ title, headerAction, children }: TabScreenProps): Re
         <View style={styles.screen}>
             <ScreenHeader
                 title={title}
-                subtitle={
-                    <TourTarget hintId="computerSwitcher">
-                        <ConnectionSummary onPress={() => setIsSwitcherOpen(true)} />
-                    </TourTarget>
-                }
+                subtitle={<ConnectionSummary onPress={() => setIsSwitcherOpen(true)} />}
                 leading={<Logo size={26} />}
                 trailing={headerAction}
+                titleHintId="computerSwitcher"
                 isCentered
             />
             <ConnectionBanner />

@@ -4,13 +4,13 @@ import { useIsScreenVisible } from '@/navigation/paneHooks';
 import type { TourHintId } from '@/strings/tours';
 import { RegisterTourTargetContext } from './tourTargets';
 
-/** A view that the tour points at the first time it is on screen. */
-export function TourTarget({ hintId, ...viewProps }: ViewProps & { hintId: TourHintId }): ReactNode {
+/** A view that the tour points at the first time it is on screen. Without `hintId` it is a plain view. */
+export function TourTarget({ hintId, ...viewProps }: ViewProps & { hintId?: TourHintId }): ReactNode {
     const registerTarget = use(RegisterTourTargetContext);
     const isVisible = useIsScreenVisible();
     const viewRef = useRef<View>(null);
     useEffect(
-        () => (isVisible ? registerTarget?.({ hintId, viewRef }) : undefined),
+        () => (hintId && isVisible ? registerTarget?.({ hintId, viewRef }) : undefined),
         [isVisible, registerTarget, hintId],
     );
     return <View {...viewProps} ref={viewRef} collapsable={false} />;
