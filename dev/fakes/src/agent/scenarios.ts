@@ -53,8 +53,9 @@ const SCENARIOS: Record<string, Scenario> = {
         await turn.waitForMs(200);
         await turn.simulateCommand(`git push origin release-${performance.timeOrigin + performance.now()}`, 'ok');
     },
-    'ask-twice': async (turn) => {
-        await Promise.all([turn.simulateCommand('npm test', 'ok'), turn.simulateCommand('npm run lint', 'ok')]);
+    'ask-twice': async (turn, commandArgument) => {
+        const commands = ['npm test', 'npm run lint'].map((command) => `${command} ${commandArgument}`.trim());
+        await Promise.all(commands.map((command) => turn.simulateCommand(command, 'ok')));
     },
     'ask-unknown': (turn) => turn.requestInput({ mode: 'signature', message: 'Sign the release' }),
     form: (turn) => turn.requestInput(SAMPLE_FORM),
@@ -83,6 +84,11 @@ const SCENARIOS: Record<string, Scenario> = {
     title: (turn, title) => turn.sendUpdate({ sessionUpdate: 'session_info_update', title }),
     'child-pid': (turn) => turn.streamText(String(spawn('sleep', ['600'], { detached: true }).pid)),
     say: (turn, text) => turn.streamText(text),
+    'say-and-keep-running': (turn, text) => {
+        // The timer keeps the process alive after its standard input has closed.
+        setTimeout(() => undefined, 600_000);
+        return turn.streamText(text);
+    },
     work: (turn, durationMs) => turn.waitForMs(Number(durationMs)),
     pid: (turn) => turn.streamText(String(process.pid)),
     'signed-out': () => Promise.reject(RequestError.authRequired(undefined, 'Your login has expired.')),

@@ -7,6 +7,8 @@ export interface FakeLink {
     address: NetworkAddress;
     /** Drops bytes without closing any socket, which leaves connections half-open. */
     discardTraffic: (directions?: LinkDirection[]) => void;
+    /** Like `discardTraffic`, but only for the connections that are open now, and permanently. */
+    stallConnections: (directions: LinkDirection[]) => void;
     /** Closes every connection, and each new one until `restoreTraffic`. */
     refuseConnections: () => void;
     restoreTraffic: () => void;
@@ -17,21 +19,23 @@ export interface FakeLink {
 export type LinkDirection = 'toServer' | 'toClient';
 
 export async function createFakeLink(serverPort: number): Promise<FakeLink> {
-    const sockets = new Set<Socket>();
+    const streams = new Set<{ source: Socket; direction: LinkDirection; isStalled: boolean }>();
     let discardedDirections: LinkDirection[] = [];
     let isRefusing = false;
 
     function forwardTraffic(source: Socket, destination: Socket, direction: LinkDirection): void {
-        sockets.add(source.setNoDelay());
+        const stream = { source: source.setNoDelay(), direction, isStalled: false };
+        const isForwarding = (): boolean => !stream.isStalled && !discardedDirections.includes(direction);
+        streams.add(stream);
         source.on('error', () => source.destroy());
         source.on('data', (bytes) => {
-            if (!discardedDirections.includes(direction)) {
+            if (isForwarding()) {
                 destination.write(bytes);
             }
         });
         source.on('close', () => {
-            sockets.delete(source);
-            if (!discardedDirections.includes(direction)) {
+            streams.delete(stream);
+            if (isForwarding()) {
                 destination.end();
             }
         });
@@ -46,10 +50,12 @@ export async function createFakeLink(serverPort: number): Promise<FakeLink> {
         forwardTraffic(clientSocket, serverSocket, 'toServer');
         forwardTraffic(serverSocket, clientSocket, 'toClient');
     });
-    const closeConnections = (): void => sockets.forEach((socket) => socket.destroy());
+    const closeConnections = (): void => streams.forEach(({ source }) => source.destroy());
     return {
         address: { host: LOOPBACK_HOST, port: await listenOnLoopback(server) },
         discardTraffic: (directions = ['toServer', 'toClient']) => (discardedDirections = directions),
+        stallConnections: (directions) =>
+            streams.forEach((stream) => (stream.isStalled ||= directions.includes(stream.direction))),
         refuseConnections: () => {
             isRefusing = true;
             closeConnections();
