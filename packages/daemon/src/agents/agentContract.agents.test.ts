@@ -187,3 +187,20 @@ it.each([
     await startSession(setup, 'go', agentId);
     await expect.poll(() => hasMarker(setup.home)).toBe(true);
 });
+
+it('qwen starts a turn when its background command ends', async () => {
+    const setup = await startAgentDaemon('qwen', [
+        {
+            toolName: 'run_shell_command',
+            input: { command: 'node -e "setTimeout(() => {}, 3000)"', is_background: true },
+        },
+        { text: 'Started.' },
+        { text: 'The command ended.' },
+    ]);
+    const session = await startSession(setup, 'go', 'qwen');
+
+    await session.chooseOption('allow');
+
+    await expect.poll(async () => (await session.readContents()).at(-1).text).toContain('The command ended.');
+    await session.waitForState('idle');
+});

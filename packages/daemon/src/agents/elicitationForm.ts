@@ -58,7 +58,9 @@ function convertValue(property: Property, { choiceIndexes, text }: FieldValue): 
             return selectedValues[0] === 'true';
         case 'string':
             return selectedValues[0] ?? text;
-        default:
+        case 'integer':
+            return Number.isInteger(Number(text)) ? Number(text) : undefined;
+        case 'number':
             return Number.isFinite(Number(text)) ? Number(text) : undefined;
     }
 }

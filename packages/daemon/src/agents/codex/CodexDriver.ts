@@ -128,7 +128,8 @@ export class CodexDriver implements AgentDriver {
         if (!notification) {
             this.options.logger.debug({ method: call.method }, 'Skipped an unknown agent message');
         } else if (notification.method === 'account/rateLimits/updated') {
-            this.quotaResetsAt = notification.params.rateLimits;
+            // An update may omit the exhausted limit.
+            this.quotaResetsAt = notification.params.rateLimits ?? this.quotaResetsAt;
         } else if (notification.method === 'serverRequest/resolved') {
             const eventType = this.access.isShared ? 'questionAnsweredOnComputer' : 'questionWithdrawn';
             this.questions.handleResolution(notification.params.requestId, eventType);

@@ -5,7 +5,7 @@ import type { History } from '../conversationSource';
 import type { CodexConnection } from './CodexConnection';
 import { codexItemSchema, listHistoryEntries } from './codexItems';
 
-export const PLAN_MODE_ID = 'plan';
+const PLAN_MODE_ID = 'plan';
 export const ASK_MODE_ID = 'untrusted';
 
 /** Codex's times are in seconds. */
