@@ -60,7 +60,7 @@ it('connects at once when asked during the longest backoff', async () => {
     expect(attemptTimes.at(-1)).toBe(Date.now());
 });
 
-it('does not believe an unauthenticated "unpaired"', async () => {
+it('ignores the unauthenticated close reason "unpaired"', async () => {
     const { connection } = createRefusedConnection('unpaired');
 
     connection.connect();

@@ -51,6 +51,7 @@ export class PendingRequests {
             this.rejectAll();
         }
         clearTimeout(this.resendTimer);
+        this.resendDeadline = Infinity;
         return [...this.requests.values()].map((request) => request.frame);
     }
 

@@ -4,7 +4,7 @@ import { ServerClient } from './ServerClient';
 
 const requestEntitlement = (fetchStub) => new ServerClient(fetchStub, '').sendRequest('getEntitlement', undefined);
 
-it('gives up on a request after 10 seconds', async () => {
+it('times out a request after 10 seconds', async () => {
     vi.useFakeTimers();
     addCleanup(() => vi.useRealTimers());
     const waitForAbort = (_url, { signal }) => new Promise((_resolve, reject) => (signal.onabort = reject));

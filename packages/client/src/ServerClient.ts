@@ -9,7 +9,7 @@ import {
 } from '@sidedesk/protocol';
 import { z } from 'zod';
 
-export const SERVER_REQUEST_TIMEOUT_MS = 10_000;
+const SERVER_REQUEST_TIMEOUT_MS = 10_000;
 
 const errorResponseSchema = z.object({ code: errorCodeSchema.catch('internal'), message: z.string() });
 

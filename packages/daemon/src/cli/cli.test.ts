@@ -63,7 +63,7 @@ it("shares a path relative to the caller's directory", async () => {
     expect((await runCli(home, ['share', 'list'])).output).toContain(`${home.projectDirectory}/src`);
 });
 
-it('removes a shared folder', async () => {
+it('removes a shared directory', async () => {
     const { home } = await startTestDaemon();
 
     await runCli(home, ['share', 'remove', '~/projects/corner-shop/']);
@@ -71,7 +71,7 @@ it('removes a shared folder', async () => {
     expect((await runCli(home, ['share', 'list'])).output).toBe('Nothing is shared.\n');
 });
 
-it('refuses to share a folder that does not exist', async () => {
+it('refuses to share a directory that does not exist', async () => {
     const { home } = await startTestDaemon();
 
     expect(await runCli(home, ['share', 'add', 'missing'])).toEqual(describeFailure('missing is not a folder'));

@@ -22,7 +22,7 @@ type ControlResult<Method extends ControlMethod> = Awaited<ReturnType<ControlHan
 
 /** Calls the control handlers of the daemon that runs for `stateDirectory`. */
 export class ControlClient {
-    constructor(readonly stateDirectory: string) {}
+    constructor(private readonly stateDirectory: string) {}
 
     /** Undefined when the daemon is not running. Rejects when it is suspended or hung. */
     async findStatus(): Promise<DaemonStatus | undefined> {

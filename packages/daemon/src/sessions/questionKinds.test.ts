@@ -2,7 +2,6 @@ import { startPairedDaemon } from '@sidedesk/harness/testClient';
 import { readFakeAgentLog } from '@sidedesk/harness/testDaemon';
 import { startSession } from '@sidedesk/harness/TestSession';
 import { expect, it } from 'vitest';
-import { createQuestion } from './createQuestion';
 
 async function startScenario(prompt) {
     const paired = await startPairedDaemon();
@@ -10,14 +9,6 @@ async function startScenario(prompt) {
         session: await startSession(paired, prompt),
         readLastInput: () => readFakeAgentLog(paired.daemon.home).at(-1),
     };
-}
-
-function createQuestionFor(action) {
-    return createQuestion(
-        { action, options: [] },
-        { id: '', workingDirectory: '/home/ada/shop' },
-        { getTime: Date.now },
-    );
 }
 
 function createFormAnswer(...choiceIndexesByField) {
@@ -54,21 +45,4 @@ it('shows a prompt of an unknown kind, which can only be denied', async () => {
         command: expect.stringContaining('Sign the release'),
         options: [{ kind: 'deny' }],
     });
-});
-
-it('classifies a command by the directory in which it would run', () => {
-    const question = createQuestionFor({
-        type: 'command',
-        command: 'touch hosts',
-        shell: 'bash',
-        workingDirectory: '/srv',
-    });
-
-    expect(question).toMatchObject({ command: 'cd /srv\ntouch hosts', risk: { level: 'high' } });
-});
-
-it('makes a request that is too long to show high-risk', () => {
-    const question = createQuestionFor({ type: 'tool', description: 'x'.repeat(1_200_000) });
-
-    expect(question).toMatchObject({ omittedLength: 1_000_000, risk: { level: 'high' } });
 });

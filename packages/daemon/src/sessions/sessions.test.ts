@@ -3,15 +3,8 @@ import { readFakeAgentLog } from '@sidedesk/harness/testDaemon';
 import { startSession } from '@sidedesk/harness/TestSession';
 import { expect, it } from 'vitest';
 
-function requestStart({ daemon, client }, overrides) {
-    const workingDirectory = daemon.home.projectDirectory;
-    return client.sendRequest('session.start', {
-        agentId: 'demo',
-        workingDirectory,
-        text: '/say hi',
-        shouldTrustDirectory: false,
-        ...overrides,
-    });
+function requestStart(paired, overrides?) {
+    return startSession(paired, '/say hi', 'demo', { shouldTrustDirectory: false, ...overrides });
 }
 
 it('stores the prompt and the streamed reply', async () => {
@@ -31,7 +24,7 @@ it('asks for trust only for the first session in a directory', async () => {
 
     await requestStart(paired, { shouldTrustDirectory: true });
 
-    await expect(requestStart(paired)).resolves.toHaveProperty('session');
+    await expect(requestStart(paired)).resolves.toHaveProperty('session.topic', '/say hi');
 });
 
 it('refuses to start outside the shared directories', async () => {
