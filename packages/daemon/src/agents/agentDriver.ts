@@ -43,6 +43,8 @@ export type DriverEvent =
     | { type: 'turnStarted'; startedBy: 'agent' | 'user' }
     /** The agent has received all text sent so far. */
     | { type: 'inputConfirmed' }
+    /** An interrupt came before the driver had written the unconfirmed text to the agent. */
+    | { type: 'inputDiscarded' }
     | { type: 'text'; text: string; isMessageEnd?: boolean }
     | { type: 'image'; image: EncodedImage }
     /** The first event for a `toolCallId` adds the call; later ones update it. */

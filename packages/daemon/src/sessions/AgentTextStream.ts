@@ -11,6 +11,8 @@ const MAX_PARSED_CHARACTERS_PER_MS = 100;
 interface StreamCallbacks {
     insertMessage: (text: string) => ChatMessage;
     publishDelta: (delta: DaemonEventBody<'message.delta'>) => void;
+    /** Fails the turn if `runStep` throws. */
+    runTurnStep: (runStep: () => void) => void;
 }
 
 /** The agent message that is being written. Its text is stored and sent in batches. */
@@ -20,7 +22,7 @@ export class AgentTextStream {
     private flushTimer?: NodeJS.Timeout;
 
     constructor(
-        private readonly services: Pick<SessionServices, 'messageStore' | 'logger'>,
+        private readonly services: Pick<SessionServices, 'messageStore'>,
         private readonly callbacks: StreamCallbacks,
     ) {}
 
@@ -42,18 +44,9 @@ export class AgentTextStream {
         if (this.flushed) {
             const intervalMs = Math.max(MIN_FLUSH_INTERVAL_MS, this.flushed.text.length / MAX_PARSED_CHARACTERS_PER_MS);
             this.unflushedText += text;
-            this.flushTimer ??= setTimeout(() => this.flushTextOnTimer(), intervalMs);
+            this.flushTimer ??= setTimeout(() => this.callbacks.runTurnStep(() => this.flushText()), intervalMs);
         } else if (text.trim() !== '') {
             this.flushed = { message: this.callbacks.insertMessage(text), text, blocks: parseMarkdown(text) };
-        }
-    }
-
-    private flushTextOnTimer(): void {
-        try {
-            this.flushText();
-        } catch (error) {
-            // The text stays in `unflushedText`, and the next flush stores it or fails the turn.
-            this.services.logger.error({ err: error }, 'Cannot store agent text');
         }
     }
 

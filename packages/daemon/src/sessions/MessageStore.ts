@@ -9,6 +9,9 @@ type MessageRow = Omit<ChatMessage, 'content'> & { contentJson: string };
 const SELECT_MESSAGES = `
     SELECT id, session_id AS sessionId, sequence, created_at AS createdAt, content_json AS contentJson FROM messages`;
 
+/** The condition of the index `unsettled_messages`. */
+const IS_UNSETTLED = "(delivery IN ('queued', 'sent') OR tool_status = 'running')";
+
 function convertRow({ contentJson, ...fields }: MessageRow): ChatMessage {
     return { ...fields, content: JSON.parse(contentJson) as ChatContent };
 }
@@ -16,12 +19,14 @@ function convertRow({ contentJson, ...fields }: MessageRow): ChatMessage {
 export class MessageStore {
     /** Prepared once, because an imported history runs them for each message. */
     private readonly appendStatement: Statement<[string, string, string, number]>;
+    private readonly updateStatement: Statement<[string, number]>;
     private readonly findStatement: Statement<[string, string], MessageRow>;
 
     constructor(private readonly database: Database) {
         this.appendStatement = database.prepare(
             'REPLACE INTO messages (session_id, id, content_json, created_at) VALUES (?, ?, ?, ?)',
         );
+        this.updateStatement = database.prepare('UPDATE messages SET content_json = ? WHERE sequence = ?');
         this.findStatement = database.prepare(`${SELECT_MESSAGES} WHERE session_id = ? AND id = ?`);
     }
 
@@ -34,9 +39,7 @@ export class MessageStore {
 
     /** Returns the updated message. */
     saveContent(message: ChatMessage, content: ChatContent): ChatMessage {
-        this.database
-            .prepare('UPDATE messages SET content_json = ? WHERE sequence = ?')
-            .run(JSON.stringify(content), message.sequence);
+        this.updateStatement.run(JSON.stringify(content), message.sequence);
         return { ...message, content };
     }
 
@@ -50,10 +53,20 @@ export class MessageStore {
         return this.database
             .prepare<[string], MessageRow>(
                 `${SELECT_MESSAGES} INDEXED BY unsettled_messages
-                WHERE session_id = ? AND (delivery IN ('queued', 'sent') OR tool_status = 'running') ORDER BY sequence`,
+                WHERE session_id = ? AND ${IS_UNSETTLED} ORDER BY sequence`,
             )
             .all(sessionId)
             .map(convertRow);
+    }
+
+    listSessionIdsWithUnconfirmedMessages(): string[] {
+        return this.database
+            .prepare<[], string>(
+                `SELECT DISTINCT session_id FROM messages INDEXED BY unsettled_messages
+                WHERE ${IS_UNSETTLED} AND delivery IS NOT NULL`,
+            )
+            .pluck()
+            .all();
     }
 
     /** The newest messages before `beforeSequence` that fit the page limits, and always at least one. */

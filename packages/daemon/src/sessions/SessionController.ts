@@ -9,13 +9,13 @@ import type { DriverEvent } from '../agents/agentDriver';
 import { describeError, isDiskFullError } from '../systemErrors';
 import { AgentLink } from './AgentLink';
 import { applyContentEvent } from './applyContentEvent';
+import { DeferredWrite } from './DeferredWrite';
 import { type AnswerSubmission, PendingQuestions } from './PendingQuestions';
 import { refreshBranch } from './sessionBranch';
 import type { SessionServices } from './sessionServices';
 import { Transcript, type UserInput } from './Transcript';
 
 const DAEMON_STOPPED: AgentFailure = { cause: 'daemon_stopped', text: '' };
-const STORAGE_RETRY_DELAY_MS = 5000;
 
 interface Turn {
     startedBy: 'user' | 'agent';
@@ -26,16 +26,17 @@ export class SessionController {
     readonly transcript: Transcript;
     readonly agent: AgentLink;
     private readonly questions: PendingQuestions;
+    private readonly failureWrite: DeferredWrite;
     private turn?: Turn;
-    private failureRetryTimer?: NodeJS.Timeout;
 
     constructor(
         private readonly sessionId: string,
         private readonly services: SessionServices,
     ) {
-        this.transcript = new Transcript(sessionId, services);
+        this.transcript = new Transcript(sessionId, services, (runStep) => this.runTurnStep(runStep));
         this.questions = new PendingQuestions(this.session, services, this.transcript);
-        this.agent = new AgentLink(sessionId, services, (event) => this.handleAgentEvent(event));
+        this.agent = new AgentLink(sessionId, services, (event) => this.runTurnStep(() => this.applyEvent(event)));
+        this.failureWrite = new DeferredWrite(services.logger);
     }
 
     get session(): AgentSession {
@@ -43,8 +44,9 @@ export class SessionController {
     }
 
     sendMessage(messageId: string, input: UserInput): void {
+        this.failureWrite.flushWrite();
         this.transcript.queueUserMessage(input, messageId);
-        this.startNextTurn();
+        this.runTurnStep(() => this.startNextTurn());
     }
 
     /** A text answer is also added to the conversation, as `message` if that is given. */
@@ -55,15 +57,21 @@ export class SessionController {
     ): void {
         const { answer } = submission;
         const encodedImages = this.services.imageStore.encodeImages(message?.images);
-        const requestId = this.questions.recordAnswer(questionId, submission);
-        if (answer.type === 'text') {
-            this.transcript.appendMessage(
-                { role: 'user', text: answer.text, images: message?.images, delivery: 'sent' },
-                message?.id,
-            );
+        try {
+            const requestId = this.questions.recordAnswer(questionId, submission);
+            if (answer.type === 'text') {
+                const content = { role: 'user', text: answer.text, images: message?.images, delivery: 'sent' } as const;
+                this.transcript.appendMessage(content, message?.id);
+            }
+            this.publishActivity();
+            this.agent.driver?.answerQuestion(requestId, answer, encodedImages);
+        } catch (error) {
+            // The question may be stored as answered, and the agent would wait for that answer forever.
+            if (isDiskFullError(error)) {
+                this.handleError(error);
+            }
+            throw error;
         }
-        this.agent.driver?.answerQuestion(requestId, answer, encodedImages);
-        this.publishActivity();
     }
 
     interruptTurn(): void {
@@ -71,13 +79,14 @@ export class SessionController {
             this.agent.driver.interruptTurn();
         } else if (this.turn) {
             // The agent is still starting, so it never received the prompt.
-            this.transcript.failUnconfirmedMessages();
+            this.transcript.changeDelivery(['sent'], 'failed');
             this.endTurn();
         }
     }
 
     /** Ends the daemon's own process, or stops following the one on the computer. */
     finishSession(): void {
+        this.failureWrite.flushWrite();
         this.abandonTurn();
         this.services.sessionStore.updateSession(this.sessionId, {
             state: 'finished',
@@ -97,7 +106,7 @@ export class SessionController {
 
     private beginTurn(startedBy: Turn['startedBy']): Turn {
         this.turn ??= { startedBy };
-        clearTimeout(this.failureRetryTimer);
+        this.failureWrite.cancelWrite();
         this.agent.cancelIdleRelease();
         this.publishActivity({ isUnattended: false, isArchived: undefined, failure: undefined });
         return this.turn;
@@ -123,9 +132,10 @@ export class SessionController {
         }
     }
 
-    private handleAgentEvent(event: DriverEvent): void {
+    /** An error fails the turn, which would otherwise never end. */
+    private runTurnStep(runStep: () => void): void {
         try {
-            this.applyEvent(event);
+            runStep();
         } catch (error) {
             this.handleError(error);
         }
@@ -150,7 +160,7 @@ export class SessionController {
                 });
                 return this.publishActivity();
             case 'turnEnded':
-                this.transcript.confirmSentMessages();
+                this.transcript.changeDelivery(['sent'], 'confirmed');
                 return this.endTurn();
             case 'turnFailed':
                 // An agent that exits between turns loses nothing: the next message resumes it.
@@ -179,10 +189,9 @@ export class SessionController {
 
     /** Returns whether the turn was unattended. */
     private abandonTurn(): boolean {
-        clearTimeout(this.failureRetryTimer);
         this.agent.release();
         const isUnattended = this.closeTurn();
-        this.transcript.failUnconfirmedMessages();
+        this.transcript.changeDelivery(['queued', 'sent'], 'failed');
         return isUnattended;
     }
 
@@ -205,18 +214,11 @@ export class SessionController {
 
     /** On a full disk, tells the devices at once and stores the failure when there is space. */
     private failTurnWithRetry(failure: AgentFailure): void {
-        try {
-            this.failTurn(failure);
-        } catch (storageError) {
-            this.services.logger.error({ err: storageError }, 'Cannot store the failure of a session');
-            if (isDiskFullError(storageError)) {
-                const session = { ...this.session, state: 'failed', failure: { cause: failure.cause } } as const;
-                this.services.connections.broadcastEvent('session.update', session);
-                this.failureRetryTimer = setTimeout(
-                    () => this.failTurnWithRetry(failure),
-                    STORAGE_RETRY_DELAY_MS,
-                ).unref();
-            }
+        this.failureWrite.attemptWrite(() => this.failTurn(failure));
+        if (this.failureWrite.isPending) {
+            const session = { ...this.session, state: 'failed', failure: { cause: failure.cause } } as const;
+            this.services.logger.error('Cannot store the failure of a session on a full disk');
+            this.services.connections.broadcastEvent('session.update', session);
         }
     }
 

@@ -25,7 +25,12 @@ export class SessionControllers {
 
     /** Also called at the daemon's start, for the sessions that a crash left active. */
     stopSessions(): void {
-        this.services.sessionStore.listActiveSessions().forEach(({ id }) => this.getController(id).handleDaemonStop());
+        const sessionIds = new Set([
+            ...this.services.sessionStore.listActiveSessions().map(({ id }) => id),
+            // A crash can come after a message is stored and before its session becomes active.
+            ...this.services.messageStore.listSessionIdsWithUnconfirmedMessages(),
+        ]);
+        sessionIds.forEach((sessionId) => this.getController(sessionId).handleDaemonStop());
         this.controllers.forEach((controller) => controller.agent.release());
     }
 }

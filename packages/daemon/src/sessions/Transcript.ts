@@ -29,10 +29,12 @@ export class Transcript {
     constructor(
         private readonly sessionId: string,
         private readonly services: SessionServices,
+        runTurnStep: (runStep: () => void) => void,
     ) {
         this.agentText = new AgentTextStream(services, {
             insertMessage: (text) => this.insertMessage({ role: 'agent', text }, randomUUID()),
             publishDelta: (delta) => this.publishEvent('message.delta', delta),
+            runTurnStep,
         });
     }
 
@@ -81,18 +83,11 @@ export class Transcript {
         return undefined;
     }
 
-    confirmSentMessages(): void {
+    changeDelivery(oldDeliveries: ('queued' | 'sent')[], newDelivery: 'confirmed' | 'failed'): void {
         for (const message of this.services.messageStore.listUnsettledMessages(this.sessionId)) {
-            if (message.content.role === 'user' && message.content.delivery === 'sent') {
-                this.updateMessage(message, { ...message.content, delivery: 'confirmed' });
-            }
-        }
-    }
-
-    failUnconfirmedMessages(): void {
-        for (const message of this.services.messageStore.listUnsettledMessages(this.sessionId)) {
-            if (message.content.role === 'user') {
-                this.updateMessage(message, { ...message.content, delivery: 'failed' });
+            const { content } = message;
+            if (content.role === 'user' && oldDeliveries.some((delivery) => delivery === content.delivery)) {
+                this.updateMessage(message, { ...content, delivery: newDelivery });
             }
         }
     }

@@ -31,7 +31,10 @@ export function applyContentEvent(
             break;
         }
         case 'inputConfirmed':
-            transcript.confirmSentMessages();
+            transcript.changeDelivery(['sent'], 'confirmed');
+            break;
+        case 'inputDiscarded':
+            transcript.changeDelivery(['sent'], 'failed');
             break;
         case 'text':
             transcript.agentText.appendText(event.text);

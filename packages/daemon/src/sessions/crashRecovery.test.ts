@@ -1,18 +1,17 @@
-import { startDaemonProcess } from '@sidedesk/harness/daemonProcess';
-import { connectClient, createClient, waitForStatus } from '@sidedesk/harness/testClient';
-import { installFakeAgentAs } from '@sidedesk/harness/testHome';
-import { completePairing } from '@sidedesk/harness/testPairing';
+import { startDaemonProcess, startPairedDaemonProcess } from '@sidedesk/harness/daemonProcess';
+import { connectClient, waitForStatus } from '@sidedesk/harness/testClient';
 import { startSession } from '@sidedesk/harness/TestSession';
 import { expect, it } from 'vitest';
+import { openDatabase } from '../storage/openDatabase';
 import { readProcessStartTime } from '../system/processTree';
+import { MessageStore } from './MessageStore';
 
 async function startKillableSession(prompt) {
-    const daemon = await startDaemonProcess();
-    installFakeAgentAs(daemon.home, 'gemini');
-    const client = await connectClient(createClient((await completePairing(daemon)).keys, daemon.address));
-    async function killAndRestartDaemon() {
+    const { daemon, client } = await startPairedDaemonProcess();
+    async function killAndRestartDaemon(changeStoredState?) {
         daemon.cli.child.kill('SIGKILL');
         await Promise.all([daemon.cli.exited, waitForStatus(client, 'unreachable')]);
+        changeStoredState?.(daemon.home.stateDirectory);
         await startDaemonProcess(daemon.home, daemon.address.port);
         await connectClient(client);
     }
@@ -38,6 +37,20 @@ it('marks an acknowledged message that the agent never received as failed', asyn
     expect(await session.readContents()).toContainEqual(
         expect.objectContaining({ text: 'queued text', delivery: 'failed' }),
     );
+});
+
+it('marks a message as failed that was stored before its session became active', async () => {
+    const { session, killAndRestartDaemon } = await startKillableSession('/say hi');
+    await session.waitForState('idle');
+    const content = { role: 'user', text: 'queued text', delivery: 'queued' };
+
+    await killAndRestartDaemon((stateDirectory) => {
+        const database = openDatabase(stateDirectory);
+        new MessageStore(database).appendMessage({ id: 'message', sessionId: session.id, createdAt: 0, content });
+        database.close();
+    });
+
+    expect(await session.readContents()).toContainEqual({ ...content, delivery: 'failed' });
 });
 
 it('ends an agent that outlived the daemon', async () => {

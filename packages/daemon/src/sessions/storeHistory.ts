@@ -13,6 +13,20 @@ function createContent(entry: HistoryEntry, storedContent?: ChatContent): ChatCo
     return entry.role === 'user' ? { role: 'user', text, delivery: 'confirmed' } : { role: 'agent', text };
 }
 
+/** Merges each tool result into the entry of its call, so that the message is written once. */
+function mergeToolEntries(entries: HistoryEntry[]): HistoryEntry[] {
+    const entriesById = new Map<string, HistoryEntry>();
+    for (const entry of entries) {
+        const earlierEntry = entriesById.get(entry.id);
+        if (entry.role === 'tool' && earlierEntry?.role === 'tool') {
+            entriesById.set(entry.id, { ...earlierEntry, changes: { ...earlierEntry.changes, ...entry.changes } });
+        } else {
+            entriesById.set(entry.id, entry);
+        }
+    }
+    return [...entriesById.values()];
+}
+
 /** Stores the entries that the daemon has not recorded yet, and returns the messages that changed. */
 export function storeHistory(
     { database, sessionStore, messageStore }: SessionServices,
@@ -34,7 +48,7 @@ export function storeHistory(
     }
 
     database.transaction(() => {
-        entries.filter(({ createdAt }) => createdAt > recordedUntil).forEach(storeEntry);
+        mergeToolEntries(entries.filter(({ createdAt }) => createdAt > recordedUntil)).forEach(storeEntry);
         if (cursor !== undefined && cursor !== historyCursor) {
             sessionStore.saveHistoryCursor(sessionId, cursor);
         }

@@ -28,7 +28,7 @@ export class AcpDriver implements AgentDriver {
     private readonly settings: AcpSettings;
     private session?: AcpSession;
     /** What the running turn has yet to send. */
-    private nextPrompt?: Prompt;
+    private readonly unsentBlocks: acp.ContentBlock[] = [];
     /** Content that arrives while it is `none` is the history that `session/load` replays. */
     private promptState: 'none' | 'sent' | 'confirmed' = 'none';
     private turnStartedBy?: 'user' | 'agent';
@@ -52,7 +52,7 @@ export class AcpDriver implements AgentDriver {
     }
 
     sendPrompt(prompt: Prompt): void {
-        this.nextPrompt = prompt;
+        this.unsentBlocks.push(...createContentBlocks(prompt));
         this.turnStartedBy = 'user';
         this.runTurn().then(
             () => this.endTurn('user'),
@@ -68,7 +68,7 @@ export class AcpDriver implements AgentDriver {
             this.cancelPrompt();
             const prompt = { text: formatAnswerText(pendingQuestion.question, answer), images };
             if (this.turnStartedBy === 'user') {
-                this.nextPrompt = prompt;
+                this.unsentBlocks.push(...createContentBlocks(prompt));
             } else {
                 this.sendPrompt(prompt);
             }
@@ -83,7 +83,9 @@ export class AcpDriver implements AgentDriver {
     }
 
     interruptTurn(): void {
-        this.nextPrompt = undefined;
+        if (this.unsentBlocks.splice(0).length > 0) {
+            this.options.emitEvent({ type: 'inputDiscarded' });
+        }
         this.cancelPrompt();
     }
 
@@ -94,11 +96,9 @@ export class AcpDriver implements AgentDriver {
         }
         const sessionId = this.session.id;
         await this.settings.sendChanges(sessionId);
-        while (this.nextPrompt) {
-            const prompt = createContentBlocks(this.nextPrompt);
-            this.nextPrompt = undefined;
+        while (this.unsentBlocks.length > 0) {
             this.promptState = 'sent';
-            await this.agent.request('session/prompt', { sessionId, prompt });
+            await this.agent.request('session/prompt', { sessionId, prompt: this.unsentBlocks.splice(0) });
         }
     }
 

@@ -10,7 +10,7 @@ import { storeHistory } from '../storeHistory';
 import { saveStoredConversations } from './saveStoredConversations';
 
 /** Keeps terminals and questions responsive while a long history is stored. */
-const IMPORT_BATCH_SIZE = 300;
+const IMPORT_BATCH_SIZE = 200;
 
 /** Whether `conversation` may be the daemon's own process, or must wait for the end of that process's turn. */
 function isHeldByDaemon(
