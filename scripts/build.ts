@@ -5,14 +5,7 @@ import { build } from 'esbuild';
 import { buildWebViewPages } from './buildWebViewPages';
 
 /** Packages that load native add-ons or other files from their own directory. */
-const EXTERNAL_PACKAGES = [
-    '@homebridge/ciao',
-    '@parcel/watcher',
-    'better-sqlite3',
-    'node-pty',
-    'pino',
-    'systeminformation',
-];
+const EXTERNAL_PACKAGES = ['@homebridge/ciao', '@parcel/watcher', 'better-sqlite3', 'node-pty', 'pino'];
 
 async function buildProgram(packageName: string, entryPoints: string[]): Promise<void> {
     await build({

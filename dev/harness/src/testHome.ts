@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, realpathSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { appendFileSync, mkdirSync, mkdtempSync, realpathSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { FAKE_AGENT_ARGUMENTS } from '@sidedesk/fakes/agent/fakeAgentCommand';
@@ -50,6 +50,12 @@ export function createTestHome(): TestHome {
             FAKE_AGENT_LOG: join(homeDirectory, 'fake-agent.log'),
         },
     };
+}
+
+export function createHomeWithProfile(profileText: string): TestHome {
+    const home = createTestHome();
+    appendFileSync(join(home.homeDirectory, '.bash_profile'), profileText);
+    return home;
 }
 
 /** Puts the fake agent on the login shell's PATH under a real agent's command name. */

@@ -1,6 +1,6 @@
 import type { Database } from 'better-sqlite3';
 import type { Logger } from 'pino';
-import type { DaemonLimits } from './daemonOptions';
+import type { DaemonLimits } from './daemonLimits';
 import type { SharedDirectories } from './sharing/SharedDirectories';
 import type { SyntaxHighlighter } from './syntax/SyntaxHighlighter';
 import type { ChildProcesses } from './system/ChildProcesses';

@@ -1,22 +1,20 @@
-import { appendFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { findFreePort, LOOPBACK_HOST } from '@sidedesk/fakes/loopback';
 import { runCli, startDaemonProcess } from '@sidedesk/harness/daemonProcess';
 import { startPairedDaemon } from '@sidedesk/harness/testClient';
 import { startTestDaemon } from '@sidedesk/harness/testDaemon';
-import { createTestHome, installFakeAgentAs, writeFileWithParents } from '@sidedesk/harness/testHome';
+import {
+    createHomeWithProfile,
+    createTestHome,
+    installFakeAgentAs,
+    writeFileWithParents,
+} from '@sidedesk/harness/testHome';
 import { startTestServer } from '@sidedesk/harness/testServer';
 import { describe, expect, it } from 'vitest';
 
 async function readStatus(home, port) {
     const args = ['status', `--host=${LOOPBACK_HOST}`, `--port=${port ?? (await findFreePort())}`];
     return (await runCli(home, args)).output;
-}
-
-function createHomeWithProfile(profileText) {
-    const home = createTestHome();
-    appendFileSync(join(home.homeDirectory, '.bash_profile'), profileText);
-    return home;
 }
 
 describe('with a running daemon', () => {

@@ -3,7 +3,7 @@ import { DEFAULT_DAEMON_PORT, parsePort } from '@sidedesk/protocol';
 import { Command } from 'commander';
 import pino from 'pino';
 import type { DaemonStatus } from '../control/statusControlHandlers';
-import { DEFAULT_LIMITS } from '../daemonOptions';
+import { DEFAULT_LIMITS } from '../daemonLimits';
 import { checkBuiltInAgents, describeAgents, describeShell } from '../diagnostics/agentFindings';
 import {
     checkLastExit,

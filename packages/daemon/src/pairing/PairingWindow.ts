@@ -11,7 +11,7 @@ import {
     receivePairingEvent,
     sendPairingEvent,
 } from '@sidedesk/protocol';
-import type { DaemonLimits } from '../daemonOptions';
+import type { DaemonLimits } from '../daemonLimits';
 import { isDiskFullError } from '../systemErrors';
 import type { Device } from '../transport/DeviceConnections';
 import { nodeCrypto } from '../transport/nodeCrypto';

@@ -1,8 +1,8 @@
-import { appendFileSync, rmSync, writeFileSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { join } from 'node:path';
 import { startPairedDaemon } from '@sidedesk/harness/testClient';
-import { createTestHome, installFakeAgentAs } from '@sidedesk/harness/testHome';
+import { createHomeWithProfile, installFakeAgentAs } from '@sidedesk/harness/testHome';
 import { startSession } from '@sidedesk/harness/TestSession';
 import pino from 'pino';
 import { expect, it } from 'vitest';
@@ -10,12 +10,6 @@ import { BUILT_IN_AGENTS } from '../agents/builtInAgents';
 import { LoginShell } from './LoginShell';
 
 const logger = pino({ enabled: false });
-
-function createHomeWithProfile(profileText) {
-    const home = createTestHome();
-    appendFileSync(join(home.homeDirectory, '.bash_profile'), profileText);
-    return home;
-}
 
 /** A home whose shell prints a banner and then waits for `releaseShell`. */
 function createBlockedHome() {

@@ -6,7 +6,7 @@ import {
     ProtocolError,
     type StandardWebSocket,
 } from '@sidedesk/protocol';
-import type { DaemonLimits } from '../daemonOptions';
+import type { DaemonLimits } from '../daemonLimits';
 
 const MAX_HANDSHAKE_MESSAGE_BYTES = 256;
 const FAILURE_WINDOW_MS = 60_000;
