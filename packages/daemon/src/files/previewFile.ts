@@ -55,12 +55,15 @@ async function readContent(
     if (text.includes('\0')) {
         return { kind: 'unsupported', reason: 'binary' };
     }
+    const language = getLanguageForPath(realPath);
+    // The log grammar is the slowest, and colours little more than numbers.
+    const isTruncatedLog = part !== undefined && language === 'log';
     const isMarkdown = MARKDOWN_EXTENSIONS.has(extension);
     return {
         kind: 'text',
         text,
         part,
-        spansByLine: await highlighter.highlightLines(text, getLanguageForPath(realPath)),
+        spansByLine: isTruncatedLog ? [] : await highlighter.highlightLines(text, language),
         markdownRootPath: isMarkdown ? findProjectRoot(sharedDirectories, dirname(realPath)) : undefined,
     };
 }

@@ -5,7 +5,7 @@ import {
     type MethodResult,
 } from '@sidedesk/protocol';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDaemonQuery } from '@/runtime/daemonHooks';
 
 const FILE_LIMIT_GROWTH_FACTOR = 5;
@@ -29,13 +29,17 @@ export function useFileListQuery<Name extends FileListMethod>(
         isCachedOffline: fileLimit === INITIAL_CHANGED_FILE_LIMIT,
     });
 
-    function showMore(): void {
-        setShorterResult(query.data);
-        setFileLimit(Math.min(fileLimit * FILE_LIMIT_GROWTH_FACTOR, MAX_CHANGED_FILE_LIMIT));
-    }
-
-    return {
-        query: { ...query, data: query.data ?? shorterResult } as typeof query,
-        paging: { canShowMore: fileLimit < MAX_CHANGED_FILE_LIMIT, isLoadingMore: query.isPending, showMore },
-    };
+    const { data, isPending } = query;
+    const paging = useMemo(
+        () => ({
+            canShowMore: fileLimit < MAX_CHANGED_FILE_LIMIT,
+            isLoadingMore: isPending,
+            showMore: (): void => {
+                setShorterResult(data);
+                setFileLimit(Math.min(fileLimit * FILE_LIMIT_GROWTH_FACTOR, MAX_CHANGED_FILE_LIMIT));
+            },
+        }),
+        [fileLimit, data, isPending],
+    );
+    return { query: { ...query, data: data ?? shorterResult } as typeof query, paging };
 }

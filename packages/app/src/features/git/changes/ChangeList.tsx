@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { RepositoryStatus } from '@sidedesk/protocol';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
@@ -30,7 +30,8 @@ interface ChangeListProps {
     paging: FileListPaging;
 }
 
-export function ChangeList({ repositoryPath, status, paging }: ChangeListProps): ReactNode {
+/** Memoized, because its screen renders again on each change of focus and each event of the file watcher. */
+export const ChangeList = memo(function ChangeList({ repositoryPath, status, paging }: ChangeListProps): ReactNode {
     const navigation = useNavigation();
     const isOffline = useIsOffline();
     const [filter, setFilter] = useState<ChangeFilter>('all');
@@ -85,4 +86,4 @@ export function ChangeList({ repositoryPath, status, paging }: ChangeListProps):
             </ActionBar>
         </>
     );
-}
+});
