@@ -6,8 +6,7 @@ export const processStrings = {
     otherProcessesCaption: 'Other processes',
     noMatchTitle: 'No matching processes',
     noMatchDescription: 'Try part of a name or command, a port or a PID.',
-    formatProcessLimit: (count: number): string =>
-        `Only ${count} processes are listed: those with a port and the busiest of the rest.`,
+    formatProcessLimit: (count: number): string => `Only ${count} processes are listed. Search to find the others.`,
     formatUsage: (pid: number, cpuPercent: number): string => `PID ${pid} · ${cpuPercent}% CPU`,
     formatPort: (port: number): string => `:${port}`,
     formatPortLabel: (port: number): string => `Port ${port}`,

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { buildProcessList } from './buildProcessList';
 
 const DAEMON_PID = 5;
-const DEV_SERVER = { id: 'web', status: { state: 'running', pid: 10 } };
+const DEV_SERVER = { id: 'web', name: 'shop', command: 'npm start', status: { state: 'running', pid: 10 } };
 
 function createProcess(pid, overrides = {}) {
     return { pid, parentPid: 1, groupId: pid, name: 'node', command: 'node', cpuPercent: 0, ports: [], ...overrides };
@@ -59,4 +59,13 @@ it('keeps port holders when it truncates the list', () => {
     expect(isTruncated).toBe(true);
     expect(processes).toHaveLength(MAX_PROCESS_COUNT);
     expect(processes[0].pid).toBe(9000);
+});
+
+it('searches the processes that the limit would omit', () => {
+    const idleProcesses = Array.from({ length: MAX_PROCESS_COUNT }, (_, index) => createProcess(100 + index));
+    const allProcesses = [...idleProcesses, createProcess(9000, { name: 'zsh' })];
+
+    const { processes } = buildProcessList(allProcesses, [], DAEMON_PID, 'zsh');
+
+    expect(processes).toMatchObject([{ pid: 9000 }]);
 });

@@ -4,6 +4,7 @@ import {
     type ProcessInfo,
     type ProcessList,
     type ResourceUsage,
+    searchProcessList,
 } from '@sidedesk/protocol';
 import { collectProtectedPids, collectTreePids } from './processRelations';
 import type { MeasuredProcess } from './ProcessSampler';
@@ -46,6 +47,7 @@ export function buildProcessList(
     measuredProcesses: MeasuredProcess[],
     devServers: DevServer[],
     daemonPid: number,
+    searchText = '',
 ): ProcessList {
     const devServerIds = mapPidsToDevServers(measuredProcesses, devServers);
     const protectedPids = collectProtectedPids(measuredProcesses, daemonPid);
@@ -58,12 +60,18 @@ export function buildProcessList(
         isProtected: protectedPids.has(measured.pid),
         ...summarizeUsage([measured]),
     }));
-    return {
+    const completeList = {
         devServers: devServers.map((devServer) => ({
             ...devServer,
             ...summarizeUsage(processes.filter(({ devServerId }) => devServerId === devServer.id)),
         })),
-        processes: processes.toSorted(compareProcesses).slice(0, MAX_PROCESS_COUNT),
-        isTruncated: processes.length > MAX_PROCESS_COUNT,
+        processes,
+        isTruncated: false,
+    };
+    const matches = searchProcessList(completeList, searchText);
+    return {
+        devServers: matches.devServers,
+        processes: matches.processes.toSorted(compareProcesses).slice(0, MAX_PROCESS_COUNT),
+        isTruncated: matches.processes.length > MAX_PROCESS_COUNT,
     };
 }

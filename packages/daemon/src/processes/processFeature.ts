@@ -28,8 +28,13 @@ export function createProcessFeature(context: DaemonContext): ProcessFeature {
     const supervisor = new DevServerSupervisor(context, store, reader);
     return {
         requestHandlers: {
-            'proc.list': async () =>
-                buildProcessList(await sampler.measureProcesses(), supervisor.listDevServers(), process.pid),
+            'proc.list': async ({ searchText }) =>
+                buildProcessList(
+                    await sampler.measureProcesses(),
+                    supervisor.listDevServers(),
+                    process.pid,
+                    searchText,
+                ),
             'proc.stop': (params) => stopProcess(reader, params),
             'proc.scripts': async ({ workingDirectory }) => {
                 const directory = await sharedDirectories.resolveSharedDirectory(workingDirectory);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineMutation, defineQuery, emptySchema, idSchema, pathSchema, timestampSchema } from '../methodDefinition';
 
-export const MAX_PROCESS_COUNT = 1500;
+export const MAX_PROCESS_COUNT = 500;
 
 export const processErrorCodes = [
     'dev_server_directory_missing',
@@ -76,6 +76,24 @@ const processListSchema = z.object({
 });
 export type ProcessList = z.infer<typeof processListSchema>;
 
+/** Matches part of a name or command, the start of a port, or a whole PID. A dev server also matches by its processes. */
+export function searchProcessList(processList: ProcessList, searchText: string): ProcessList {
+    const query = searchText.trim().toLowerCase();
+    const portQuery = query.replace(/^:/, '');
+    const isMatch = ({ name, command, ports }: ProcessInfo | DevServerInfo): boolean =>
+        name.toLowerCase().includes(query) ||
+        command.toLowerCase().includes(query) ||
+        ports.some((port) => String(port).startsWith(portQuery));
+
+    const processes = processList.processes.filter(
+        (processInfo) => isMatch(processInfo) || String(processInfo.pid) === query,
+    );
+    const devServers = processList.devServers.filter(
+        (devServer) => isMatch(devServer) || processes.some(({ devServerId }) => devServerId === devServer.id),
+    );
+    return { ...processList, devServers, processes };
+}
+
 const packageScriptSchema = z.object({
     name: z.string(),
     /** The script's value in package.json. */
@@ -88,7 +106,8 @@ export type PackageScript = z.infer<typeof packageScriptSchema>;
 const devServerReferenceSchema = z.object({ devServerId: idSchema });
 
 export const processMethods = {
-    'proc.list': defineQuery(emptySchema, processListSchema),
+    /** `searchText` applies before the list is truncated to `MAX_PROCESS_COUNT`. */
+    'proc.list': defineQuery(z.object({ searchText: z.string().optional() }), processListSchema),
     /** Sends SIGTERM, or SIGKILL if `isForced`, to that one process and waits briefly for its exit. */
     'proc.stop': defineMutation(
         processIdentitySchema.extend({ isForced: z.boolean() }),

@@ -9,8 +9,8 @@ import { SectionCaption } from '@/components/SectionCaption';
 import { processStrings } from '@/strings/processes';
 import { buildProcessRows, type ProcessListRow } from './buildProcessRows';
 import { DevServerSection } from './DevServerSection';
+import { useProcessSearch } from './processHooks';
 import { ProcessRow } from './ProcessRow';
-import { searchProcessList } from './searchProcessList';
 
 interface ProcessListViewProps {
     processList: ProcessList;
@@ -19,10 +19,7 @@ interface ProcessListViewProps {
 }
 
 export function ProcessListView({ processList, searchText, onSelectProcess }: ProcessListViewProps): ReactNode {
-    const { devServers, processes } = useMemo(
-        () => searchProcessList(processList, searchText),
-        [processList, searchText],
-    );
+    const { devServers, processes, isTruncated } = useProcessSearch(processList, searchText);
     const rows = useMemo(() => buildProcessRows(processes), [processes]);
     const hasDevServerSection = devServers.length > 0 || searchText === '';
     const listRef = useRef<FlashListRef<ProcessListRow>>(null);
@@ -60,9 +57,7 @@ export function ProcessListView({ processList, searchText, onSelectProcess }: Pr
             getItemType={(row) => row.type}
             ListHeaderComponent={hasDevServerSection ? <DevServerSection devServers={devServers} /> : null}
             ListFooterComponent={
-                processList.isTruncated ? (
-                    <Footnote text={processStrings.formatProcessLimit(MAX_PROCESS_COUNT)} />
-                ) : null
+                isTruncated ? <Footnote text={processStrings.formatProcessLimit(MAX_PROCESS_COUNT)} /> : null
             }
         />
     );

@@ -57,6 +57,20 @@ it.each([
     );
 });
 
+it('asks the daemon to search when the list is truncated', async () => {
+    await openProcesses({
+        'proc.list': ({ searchText }) => ({
+            devServers: [],
+            processes: [searchText ? createProcess(90, 'zsh') : createProcess(20, 'postgres')],
+            isTruncated: !searchText,
+        }),
+    });
+
+    await typeText('Search by name or port', 'zs');
+
+    expect(await screen.findByText('zsh')).toBeOnTheScreen();
+});
+
 it('sends no stop when the confirmation is cancelled', async () => {
     const { daemon } = await openProcesses();
 

@@ -1,26 +1,16 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { CardList } from '@/components/CardList';
 import { CardSegment } from '@/components/CardSegment';
 import { EmptyState } from '@/components/EmptyState';
 import { Footnote } from '@/components/Footnote';
 import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
+import { useDebouncedText } from '@/components/useDebouncedText';
 import { abbreviatePath } from '@/formatting/abbreviatePath';
 import { useComputerRecord } from '@/runtime/runtimeHooks';
 import { fileStrings } from '@/strings/files';
 import { useFileQuery } from '../useFileQuery';
 import { getEntryIcon } from './getEntryIcon';
-
-const DEBOUNCE_DELAY_MS = 200;
-
-function useDebouncedText(text: string): string {
-    const [debouncedText, setDebouncedText] = useState(text);
-    useEffect(() => {
-        const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
-        return () => clearTimeout(timer);
-    }, [text]);
-    return debouncedText;
-}
 
 interface FileSearchResultsProps {
     text: string;
