@@ -1,16 +1,16 @@
 import { appendLog } from '@sidedesk/fakes/ci/FakeCiProject';
 import { connectFakeCiProvider, FAILED_JOB, PASSED_JOB, RUNNING_JOB, WAITING_JOB } from '@sidedesk/harness/testCi';
-import { expect, test } from './support/fixtures';
+import { expect, test } from './support/pairedFixtures';
 
 function createNumberedLog(lineCount) {
     return Array.from({ length: lineCount }, (_, index) => `line ${index + 1}\n`).join('');
 }
 
 /** Connects a provider that has one pipeline of `jobs`, and opens that pipeline. */
-async function openPipeline({ phone, daemon }, kind, jobs) {
+async function openPipeline({ phone, daemon, openPairedApp }, kind, jobs) {
     const { project } = await connectFakeCiProvider(daemon, kind);
     const pipeline = project.addPipeline(jobs, { commit: `4f2a9c1${'0'.repeat(33)}` });
-    await phone.pairWithDaemon(daemon);
+    await openPairedApp();
     await phone.openTab('More');
     await phone.tapButton(/^CI\/CD/);
     await phone.tapButton(/4f2a9c1/);
@@ -20,9 +20,10 @@ async function openPipeline({ phone, daemon }, kind, jobs) {
 test('approves a deploy once after a confirmation that names the commit and environment', async ({
     phone,
     daemon,
+    openPairedApp,
     page,
 }) => {
-    const { project } = await openPipeline({ phone, daemon }, 'github', [PASSED_JOB, WAITING_JOB]);
+    const { project } = await openPipeline({ phone, daemon, openPairedApp }, 'github', [PASSED_JOB, WAITING_JOB]);
     await expect(page.getByTestId('pipeline-summary')).toContainText('Awaiting approval');
 
     await phone.tapButton('Approve deploy');
@@ -35,8 +36,8 @@ test('approves a deploy once after a confirmation that names the commit and envi
     expect(project.startedJobNames).toEqual([WAITING_JOB.name]);
 });
 
-test('reruns a failed job and opens the new pipeline', async ({ phone, daemon, page }) => {
-    await openPipeline({ phone, daemon }, 'teamcity', [FAILED_JOB]);
+test('reruns a failed job and opens the new pipeline', async ({ phone, daemon, openPairedApp, page }) => {
+    await openPipeline({ phone, daemon, openPairedApp }, 'teamcity', [FAILED_JOB]);
 
     await phone.tapButton('Rerun');
     await phone.tapButton('Rerun now');
@@ -45,8 +46,8 @@ test('reruns a failed job and opens the new pipeline', async ({ phone, daemon, p
     await expect(page.getByTestId('pipeline-summary')).toContainText('Running');
 });
 
-test("opens a running job's log at its end and follows it in colour", async ({ phone, daemon }) => {
-    const { pipeline } = await openPipeline({ phone, daemon }, 'gitlab', [
+test("opens a running job's log at its end and follows it in colour", async ({ phone, daemon, openPairedApp }) => {
+    const { pipeline } = await openPipeline({ phone, daemon, openPairedApp }, 'gitlab', [
         { ...RUNNING_JOB, log: createNumberedLog(500) },
     ]);
     await phone.tapButton(/^Lint/);
@@ -58,8 +59,8 @@ test("opens a running job's log at its end and follows it in colour", async ({ p
     await expect(phone.getText('no problems')).toHaveCSS('color', 'rgb(80, 200, 120)');
 });
 
-test('loads older lines when a long log is scrolled up', async ({ phone, daemon, page }) => {
-    await openPipeline({ phone, daemon }, 'jenkins', [{ ...FAILED_JOB, log: createNumberedLog(9000) }]);
+test('loads older lines when a long log is scrolled up', async ({ phone, daemon, openPairedApp, page }) => {
+    await openPipeline({ phone, daemon, openPairedApp }, 'jenkins', [{ ...FAILED_JOB, log: createNumberedLog(9000) }]);
     await phone.tapButton(/^Test/);
     await phone.getText('line 9000').hover();
 

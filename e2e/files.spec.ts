@@ -8,15 +8,15 @@ import { listenOnLoopback, LOOPBACK_HOST } from '@sidedesk/fakes/loopback';
 import { addCleanup } from '@sidedesk/harness/cleanups';
 import { startTestServer } from '@sidedesk/harness/testServer';
 import { AccountPage } from './support/AccountPage';
-import { test as baseTest, expect } from './support/fixtures';
+import { test as baseTest, expect } from './support/pairedFixtures';
 import { FilesPage } from './support/FilesPage';
 
 const KEYWORD_COLOR = 'rgb(95, 168, 255)';
 const MEBIBYTE = 1024 * 1024;
 
 const test = baseTest.extend({
-    files: async ({ phone, daemon, link }, provide) => {
-        await phone.pairWithDaemon(daemon, [link.address]);
+    files: async ({ phone, daemon, openPairedApp }, provide) => {
+        await openPairedApp();
         await provide(new FilesPage(phone, daemon.home.projectDirectory));
     },
 });

@@ -1,5 +1,5 @@
 import { advanceRemote, TestRepository } from '@sidedesk/harness/testRepository';
-import { expect, test } from './support/fixtures';
+import { expect, test } from './support/pairedFixtures';
 
 function createRepositoryWithRemote(daemon) {
     const repository = new TestRepository(daemon.home.projectDirectory);
@@ -7,17 +7,17 @@ function createRepositoryWithRemote(daemon) {
     return { repository, remote: repository.addRemote() };
 }
 
-async function openRepository(phone, daemon) {
-    await phone.pairWithDaemon(daemon);
+async function openRepository(phone, openPairedApp) {
+    await openPairedApp();
     await phone.openTab('Git');
     await phone.tapButton(/^corner-shop/);
 }
 
-async function causeRejectedPush(phone, daemon) {
+async function causeRejectedPush(phone, daemon, openPairedApp) {
     const { repository, remote } = createRepositoryWithRemote(daemon);
     advanceRemote(remote);
     repository.commitFiles({ 'prices.js': 'const coffee = 2;\n' });
-    await openRepository(phone, daemon);
+    await openRepository(phone, openPairedApp);
     await phone.tapButton('Push');
     await phone.tapButton('Push to origin/main');
     return repository;
@@ -27,10 +27,10 @@ function getCheckbox(phone, name) {
     return phone.page.getByRole('checkbox', { name, exact: true });
 }
 
-test('stages two lines, commits them and pushes', async ({ phone, daemon }) => {
+test('stages two lines, commits them and pushes', async ({ phone, daemon, openPairedApp }) => {
     const { repository, remote } = createRepositoryWithRemote(daemon);
     repository.writeFiles({ 'prices.js': 'const coffee = 2;\nconst tea = 2;\n' });
-    await openRepository(phone, daemon);
+    await openRepository(phone, openPairedApp);
 
     await phone.tapButton(/^prices\.js/);
     await getCheckbox(phone, 'Removed line 1: const coffee = 1;').click();
@@ -57,8 +57,8 @@ test('stages two lines, commits them and pushes', async ({ phone, daemon }) => {
     expect(remote.runGit('show', 'main:prices.js')).toBe('const coffee = 2;\nconst tea = 1;');
 });
 
-test('lists a file as soon as it changes on the computer', async ({ phone, daemon }) => {
-    await openRepository(phone, daemon);
+test('lists a file as soon as it changes on the computer', async ({ phone, daemon, openPairedApp }) => {
+    await openRepository(phone, openPairedApp);
     await expect(phone.getText('No changes')).toBeVisible();
 
     new TestRepository(daemon.home.projectDirectory).writeFiles({ '资料/résumé 1.md': 'a\n' });
@@ -66,10 +66,10 @@ test('lists a file as soon as it changes on the computer', async ({ phone, daemo
     await expect(phone.getButton(/^résumé 1\.md Untracked · 资料/)).toBeVisible();
 });
 
-test('stages the last line of a diff of several pages', async ({ phone, daemon }) => {
+test('stages the last line of a diff of several pages', async ({ phone, daemon, openPairedApp }) => {
     const repository = new TestRepository(daemon.home.projectDirectory);
     repository.writeFiles({ 'long.txt': Array.from({ length: 2000 }, (_, index) => `row ${index + 1}\n`).join('') });
-    await openRepository(phone, daemon);
+    await openRepository(phone, openPairedApp);
     await phone.tapButton(/^long\.txt/);
     const lastLine = getCheckbox(phone, 'Added line 2000: row 2000');
 
@@ -84,14 +84,14 @@ test('stages the last line of a diff of several pages', async ({ phone, daemon }
     expect(repository.readIndexedFile('long.txt')).toBe('row 2000\n');
 });
 
-test("shows the remote's message when a push is rejected", async ({ phone, daemon }) => {
-    await causeRejectedPush(phone, daemon);
+test("shows the remote's message when a push is rejected", async ({ phone, daemon, openPairedApp }) => {
+    await causeRejectedPush(phone, daemon, openPairedApp);
 
     await expect(phone.getText(/\[rejected\] +main -> main \(fetch first\)/)).toBeVisible();
 });
 
-test('pulls in a terminal after a rejected push', async ({ phone, daemon }) => {
-    const repository = await causeRejectedPush(phone, daemon);
+test('pulls in a terminal after a rejected push', async ({ phone, daemon, openPairedApp }) => {
+    const repository = await causeRejectedPush(phone, daemon, openPairedApp);
     repository.runGit('config', 'pull.rebase', 'true');
 
     await phone.tapButton('Pull in terminal');
@@ -100,10 +100,10 @@ test('pulls in a terminal after a rejected push', async ({ phone, daemon }) => {
     expect(repository.readIndexedFile('teammate.txt')).toBe('teammate\n');
 });
 
-test('shows the diff of an outgoing commit before the push', async ({ phone, daemon }) => {
+test('shows the diff of an outgoing commit before the push', async ({ phone, daemon, openPairedApp }) => {
     const { repository } = createRepositoryWithRemote(daemon);
     repository.commitFiles({ 'prices.js': 'const coffee = 9;\n' }, 'Raise the prices');
-    await openRepository(phone, daemon);
+    await openRepository(phone, openPairedApp);
 
     await phone.tapButton('Push');
     await phone.tapButton(/^Raise the prices/);
@@ -112,8 +112,8 @@ test('shows the diff of an outgoing commit before the push', async ({ phone, dae
     await expect(phone.page.getByLabel('Added line 1: const coffee = 9;')).toBeVisible();
 });
 
-test('opens the area that has changes when a chat names only the path', async ({ phone, daemon }) => {
-    await phone.pairWithDaemon(daemon);
+test('opens the area that has changes when a chat names only the path', async ({ phone, daemon, openPairedApp }) => {
+    await openPairedApp();
     await phone.startFirstSession('/edit');
     await phone.tapButton('Allow');
     await expect(phone.getText('Idle')).toBeVisible();
@@ -125,8 +125,8 @@ test('opens the area that has changes when a chat names only the path', async ({
     await expect(getCheckbox(phone, /^Added line \d+: export function applyDiscount/)).toBeVisible();
 });
 
-test('shows "Not shared" as soon as the share is removed', async ({ phone, daemon }) => {
-    await openRepository(phone, daemon);
+test('shows "Not shared" as soon as the share is removed', async ({ phone, daemon, openPairedApp }) => {
+    await openRepository(phone, openPairedApp);
     await expect(phone.getText('No changes')).toBeVisible();
 
     await daemon.control.sendRequest('share.remove', { path: daemon.home.projectDirectory });
