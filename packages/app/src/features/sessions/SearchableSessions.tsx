@@ -10,6 +10,7 @@ import { LIST_PROPS } from '@/components/listProps';
 import { PendingState } from '@/components/PendingState';
 import { SearchField } from '@/components/SearchField';
 import { Spinner } from '@/components/Spinner';
+import { useIsScreenVisible } from '@/navigation/paneHooks';
 import { commonStrings } from '@/strings/common';
 import { describeError } from '@/strings/errors';
 import { sessionStrings } from '@/strings/sessions';
@@ -47,6 +48,7 @@ export function SearchableSessions({
     emptyState,
     floatingButton,
 }: SearchableSessionsProps): ReactNode {
+    const isScreenVisible = useIsScreenVisible();
     const [typedText, setTypedText] = useState('');
     const searchText = useDeferredValue(typedText.trim());
     const { sessions, isLoading, loadError, loadMoreSessions, retryLoading } = useFilteredSessions({
@@ -108,7 +110,7 @@ export function SearchableSessions({
                     keyExtractor={(row) => row.key}
                     getItemType={(row) => row.type}
                     renderScrollComponent={renderScrollView}
-                    onEndReached={loadMoreSessions}
+                    onEndReached={isScreenVisible ? loadMoreSessions : undefined}
                     ListFooterComponent={renderFooter()}
                     contentContainerStyle={LIST_CONTENT_STYLE}
                 />
