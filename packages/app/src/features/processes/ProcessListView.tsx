@@ -53,7 +53,7 @@ export function ProcessListView({ processList, searchText, onSelectProcess }: Pr
             ref={listRef}
             data={rows}
             renderItem={({ item }) => renderRow(item)}
-            keyExtractor={(row) => row.key}
+            // No `keyExtractor`: with one, FlashList can render past the end of a list that reorders and shrinks.
             getItemType={(row) => row.type}
             ListHeaderComponent={hasDevServerSection ? <DevServerSection devServers={devServers} /> : null}
             ListFooterComponent={

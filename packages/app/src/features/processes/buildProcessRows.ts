@@ -2,18 +2,17 @@ import type { ProcessInfo } from '@sidedesk/protocol';
 import { processStrings } from '@/strings/processes';
 
 export type ProcessListRow =
-    | { type: 'caption'; key: string; text: string }
-    | { type: 'process'; key: string; processInfo: ProcessInfo; isFirst: boolean; isLast: boolean };
+    | { type: 'caption'; text: string }
+    | { type: 'process'; processInfo: ProcessInfo; isFirst: boolean; isLast: boolean };
 
 function buildSection(caption: string, processes: ProcessInfo[]): ProcessListRow[] {
     const processRows = processes.map((processInfo, index): ProcessListRow => ({
         type: 'process',
-        key: String(processInfo.pid),
         processInfo,
         isFirst: index === 0,
         isLast: index === processes.length - 1,
     }));
-    return processRows.length === 0 ? [] : [{ type: 'caption', key: caption, text: caption }, ...processRows];
+    return processRows.length === 0 ? [] : [{ type: 'caption', text: caption }, ...processRows];
 }
 
 /** Omits the processes of dev servers, which their cards represent. */
