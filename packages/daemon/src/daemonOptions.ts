@@ -1,6 +1,6 @@
 import { PAIRING_CODE_LIFETIME_MS } from '@sidedesk/protocol';
 import type { Logger } from 'pino';
-import type { AgentDefinition } from './agents/agentDriver';
+import type { AgentDefinition } from './agents/agentDefinition';
 import type { DaemonLimits } from './daemonLimits';
 import type { Advertiser } from './transport/mdnsAdvertiser';
 

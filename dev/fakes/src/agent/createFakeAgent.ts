@@ -1,4 +1,4 @@
-import type { ChatAgentDefinition } from '@sidedesk/daemon/agents/agentDriver';
+import type { ChatAgentDefinition } from '@sidedesk/daemon/agents/agentDefinition';
 import { loadAcpDriver } from '@sidedesk/daemon/agents/builtInAgents';
 import { FAKE_AGENT_ARGUMENTS } from './fakeAgentCommand';
 import { FAKE_AGENT_MODES } from './fakeAgentSettings';

@@ -5,16 +5,8 @@ import { serveWatch } from '@/features/watch/serveWatch';
 import type { AppServices } from '@/services';
 import { Account } from './Account';
 import { ComputerRegistry } from './ComputerRegistry';
+import type { CoreRuntime } from './coreRuntime';
 import { Preferences } from './Preferences';
-
-/** What the features that run without a screen are built on. */
-export interface CoreRuntime {
-    services: AppServices;
-    queryClient: QueryClient;
-    preferences: Preferences;
-    account: Account;
-    computers: ComputerRegistry;
-}
 
 /** The app's state and connections, which live as long as the process. */
 export interface AppRuntime extends CoreRuntime {

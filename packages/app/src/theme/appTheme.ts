@@ -1,7 +1,10 @@
+/** Each face is its own family. With `fontStyle` or `fontWeight`, Android would fall back to the system font. */
 const fonts = {
     sans: 'IBMPlexSans-Regular',
     sansSemibold: 'IBMPlexSans-SemiBold',
+    sansItalic: 'IBMPlexSans-Italic',
     mono: 'IBMPlexMono-Regular',
+    monoItalic: 'IBMPlexMono-Italic',
     monoSemibold: 'IBMPlexMono-SemiBold',
 } as const;
 

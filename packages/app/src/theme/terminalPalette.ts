@@ -59,12 +59,7 @@ export function ensureContrast(textColor: string, backgroundColor: string): stri
     return color;
 }
 
-/** The xterm colour with an `index` from 0 to 255, for a background. */
-export function getPaletteFillColor(index: number): string {
-    return PALETTE[index] ?? appTheme.colors.primaryText;
-}
-
-/** The xterm colour with an `index` from 0 to 255, lightened where text in it would be unreadable on our background. */
+/** The xterm colour with an `index` from 0 to 255. */
 export function getPaletteColor(index: number): string {
-    return ensureContrast(getPaletteFillColor(index), appTheme.colors.code);
+    return PALETTE[index] ?? appTheme.colors.primaryText;
 }

@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 import { type AgentSummary, ProtocolError } from '@sidedesk/protocol';
 import which from 'which';
 import type { LoginShell } from '../system/LoginShell';
-import { type AgentDefinition, type ChatAgentDefinition, hasChat } from './agentDriver';
+import { type AgentDefinition, type ChatAgentDefinition, hasChat } from './agentDefinition';
 import { quoteShellWord } from './quoteShellWord';
 import { type AgentRegistration, deriveAgentId, type RegisteredAgents } from './RegisteredAgents';
 

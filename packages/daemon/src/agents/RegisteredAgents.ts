@@ -1,5 +1,5 @@
 import type { Database } from 'better-sqlite3';
-import type { AgentDefinition } from './agentDriver';
+import type { AgentDefinition } from './agentDefinition';
 import { loadAcpDriver } from './builtInAgents';
 
 export interface AgentRegistration {

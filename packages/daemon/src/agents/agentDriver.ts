@@ -1,7 +1,6 @@
 import type { Readable, Writable } from 'node:stream';
 import type {
     AgentFailure,
-    AgentOption,
     AgentOptions,
     Answer,
     ChoiceField,
@@ -11,7 +10,7 @@ import type {
     ToolInvocation,
 } from '@sidedesk/protocol';
 import type { Logger } from 'pino';
-import type { ConversationSourceClass, History } from './conversationSource';
+import type { History } from './history';
 
 /** What an agent asks about. `description` is shown to the user in full. */
 export type RequestedAction =
@@ -87,30 +86,3 @@ export interface DriverOptions extends ConversationOptions {
 }
 
 export type AgentDriverClass = new (options: DriverOptions) => AgentDriver;
-
-/** An agent that runs only in a terminal. */
-export interface TerminalAgentDefinition {
-    id: string;
-    name: string;
-    /** An absolute path, or a name on the login shell's PATH. */
-    command: string;
-    terminalArguments?: { agent?: string[]; signIn?: string[] };
-}
-
-export interface ChatAgentDefinition extends TerminalAgentDefinition {
-    getArguments: (options: ConversationOptions) => string[];
-    /** In a terminal, `<command> <resumeArgument> <conversationId>` continues a conversation. */
-    resumeArgument?: string;
-    /** Offered until the agent has reported its own. The first one asks before it acts. */
-    modes?: AgentOption[];
-    environment?: NodeJS.ProcessEnv;
-    /** Drivers load on first use, which keeps their libraries out of the daemon's start time and idle memory. */
-    loadDriver: () => Promise<AgentDriverClass>;
-    loadConversationSource?: () => Promise<ConversationSourceClass>;
-}
-
-export type AgentDefinition = TerminalAgentDefinition | ChatAgentDefinition;
-
-export function hasChat(definition: AgentDefinition): definition is ChatAgentDefinition {
-    return 'loadDriver' in definition;
-}

@@ -1,5 +1,6 @@
 import type { AgentOption } from '@sidedesk/protocol';
-import type { AgentDefinition, AgentDriverClass, ChatAgentDefinition, TerminalAgentDefinition } from './agentDriver';
+import type { AgentDefinition, ChatAgentDefinition, TerminalAgentDefinition } from './agentDefinition';
+import type { AgentDriverClass } from './agentDriver';
 
 export async function loadAcpDriver(): Promise<AgentDriverClass> {
     return (await import('./acp/AcpDriver')).AcpDriver;

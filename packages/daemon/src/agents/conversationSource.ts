@@ -1,6 +1,6 @@
-import type { ToolInvocation } from '@sidedesk/protocol';
 import type { DaemonContext } from '../daemonContext';
 import type { AgentDriver, ConversationOptions } from './agentDriver';
+import type { History } from './history';
 
 export interface StoredConversation {
     conversationId: string;
@@ -10,18 +10,6 @@ export interface StoredConversation {
     branch?: string;
     startedAt: number;
     updatedAt: number;
-}
-
-/** The entries of one tool call share an `id`. */
-export type HistoryEntry = { id: string; createdAt: number } & (
-    { role: 'user' | 'agent'; text: string } | { role: 'tool'; changes: Partial<ToolInvocation> }
-);
-
-export interface History {
-    /** Oldest first. May repeat entries that were reported before. */
-    entries: HistoryEntry[];
-    /** Where the next read continues. Only the source interprets it; 0 is the start. */
-    cursor?: number;
 }
 
 export interface AttachmentOptions extends ConversationOptions {

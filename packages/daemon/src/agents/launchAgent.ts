@@ -4,7 +4,8 @@ import type { AgentFailure } from '@sidedesk/protocol';
 import type { DaemonContext } from '../daemonContext';
 import type { ManagedProcess } from '../system/ChildProcesses';
 import type { InstalledAgent } from './AgentCatalog';
-import type { AgentDriver, ChatAgentDefinition, ConversationOptions } from './agentDriver';
+import type { ChatAgentDefinition } from './agentDefinition';
+import type { AgentDriver, ConversationOptions } from './agentDriver';
 import { classifyFailure } from './classifyFailure';
 
 const STDERR_TAIL_LENGTH = 2000;

@@ -7,7 +7,7 @@ import type {
     DaemonEventName,
     ToolInvocation,
 } from '@sidedesk/protocol';
-import type { History } from '../agents/conversationSource';
+import type { History } from '../agents/history';
 import type { DeviceConnection } from '../transport/DeviceConnections';
 import { AgentTextStream } from './AgentTextStream';
 import { mergeToolChanges } from './contentLimits';

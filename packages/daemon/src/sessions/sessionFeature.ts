@@ -7,7 +7,7 @@ import type {
     sessionMethods,
 } from '@sidedesk/protocol';
 import type { AgentCatalog } from '../agents/AgentCatalog';
-import type { AgentDefinition } from '../agents/agentDriver';
+import type { AgentDefinition } from '../agents/agentDefinition';
 import type { AgentRegistration } from '../agents/RegisteredAgents';
 import type { ControlCall } from '../control/controlCall';
 import type { DaemonContext } from '../daemonContext';

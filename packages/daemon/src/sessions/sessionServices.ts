@@ -1,5 +1,5 @@
 import { AgentCatalog } from '../agents/AgentCatalog';
-import type { AgentDefinition } from '../agents/agentDriver';
+import type { AgentDefinition } from '../agents/agentDefinition';
 import { RegisteredAgents } from '../agents/RegisteredAgents';
 import type { DaemonContext } from '../daemonContext';
 import { AgentOptionStore } from './AgentOptionStore';

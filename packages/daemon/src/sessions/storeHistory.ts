@@ -1,5 +1,5 @@
 import type { ChatContent, ChatMessage } from '@sidedesk/protocol';
-import type { History, HistoryEntry } from '../agents/conversationSource';
+import type { History, HistoryEntry } from '../agents/history';
 import { MAX_AGENT_MESSAGE_LENGTH, mergeToolChanges } from './contentLimits';
 import type { SessionServices } from './sessionServices';
 

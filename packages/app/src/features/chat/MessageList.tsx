@@ -7,7 +7,6 @@ import { ErrorState } from '@/components/ErrorState';
 import { LIST_PROPS } from '@/components/listProps';
 import { PendingState } from '@/components/PendingState';
 import { Spinner } from '@/components/Spinner';
-import { ListCell } from '@/features/sessions/ListCell';
 import { useComputer } from '@/runtime/runtimeHooks';
 import { chatStrings } from '@/strings/chat';
 import { appTheme } from '@/theme/appTheme';
@@ -71,7 +70,6 @@ export function MessageList({ sessionId, isTurnInProgress }: MessageListProps): 
                 testID="message-list"
                 data={rows}
                 renderItem={renderRow}
-                CellRendererComponent={ListCell}
                 keyExtractor={(row) => row.id}
                 getItemType={(row) => ('content' in row ? row.content.role : 'other')}
                 maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -1,5 +1,5 @@
 import type { ComputerConnection } from '@sidedesk/client';
-import { type CryptoProvider, generateRandomId } from '@sidedesk/protocol';
+import { type CryptoProvider, generateRandomId, hasErrorCode } from '@sidedesk/protocol';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { ComputerCache } from '@/runtime/ComputerCache';
@@ -12,11 +12,13 @@ const outgoingMessageSchema = z.object({
     sessionId: z.string(),
     text: z.string(),
     imageIds: z.array(z.string()).optional(),
+    /** The question that the text answers. */
+    questionId: z.string().optional(),
     isSending: z.boolean(),
     errorText: z.string().optional(),
 });
 export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>;
-type MessageInput = Pick<OutgoingMessage, 'id' | 'sessionId' | 'text' | 'imageIds'>;
+type MessageInput = Pick<OutgoingMessage, 'id' | 'sessionId' | 'text' | 'imageIds' | 'questionId'>;
 
 /** Text that the user sent and the computer has not stored yet. It survives an app restart. */
 export class Outbox {
@@ -36,7 +38,7 @@ export class Outbox {
 
     /** With `questionId`, the text is the answer to that question. Resolves with whether the computer took it. */
     sendMessage(message: Omit<MessageInput, 'id'>, questionId?: string): Promise<boolean> {
-        return this.deliverMessage({ ...message, id: generateRandomId(this.crypto) }, questionId);
+        return this.deliverMessage({ ...message, id: generateRandomId(this.crypto), questionId });
     }
 
     /** The id is reused, so the daemon ignores the retry if the first attempt did arrive. */
@@ -48,20 +50,27 @@ export class Outbox {
         this.store.setState(({ messages }) => ({ messages: messages.filter(({ id }) => id !== messageId) }));
     }
 
-    private async deliverMessage(message: MessageInput, questionId?: string): Promise<boolean> {
-        const { id, sessionId, text, imageIds } = message;
+    private async deliverMessage(message: MessageInput): Promise<boolean> {
+        const { id, sessionId, text, imageIds, questionId } = message;
         this.saveMessage({ ...message, isSending: true });
         try {
             await this.connection.sendRequest('session.send', { sessionId, messageId: id, text, imageIds, questionId });
             this.discardMessage(id);
             return true;
         } catch (error) {
-            this.saveMessage({ ...message, isSending: false, errorText: describeError(error) });
+            // Once the question is gone, a retry sends the text as an ordinary message.
+            const remainingQuestionId = hasErrorCode(error, 'question_not_pending') ? undefined : questionId;
+            this.saveMessage({
+                ...message,
+                questionId: remainingQuestionId,
+                isSending: false,
+                errorText: describeError(error),
+            });
             return false;
         }
     }
 
-    private saveMessage(message: OutgoingMessage): void {
+    saveMessage(message: OutgoingMessage): void {
         this.store.setState(({ messages }) => ({
             messages: [...messages.filter(({ id }) => id !== message.id), message],
         }));

@@ -1,5 +1,5 @@
 import type { Alert } from '@sidedesk/protocol';
-import type { CoreRuntime } from '@/runtime/appRuntime';
+import type { CoreRuntime } from '@/runtime/coreRuntime';
 import type { PairedComputer } from '@/runtime/PairedComputer';
 import { createAlertNotification } from './createAlertNotification';
 import { findNotificationTarget, type NotificationTarget } from './notificationTarget';

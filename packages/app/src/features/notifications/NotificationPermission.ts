@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import type { CoreRuntime } from '@/runtime/appRuntime';
+import type { CoreRuntime } from '@/runtime/coreRuntime';
 
 /** The system's permission to notify. It is requested once, when an agent first works and the reason is evident. */
 export class NotificationPermission {

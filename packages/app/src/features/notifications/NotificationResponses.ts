@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import type { CoreRuntime } from '@/runtime/appRuntime';
+import type { CoreRuntime } from '@/runtime/coreRuntime';
 import type { PairedComputer } from '@/runtime/PairedComputer';
 import { findNotificationTarget } from './notificationTarget';
 import type { NotificationResponse } from './notifier';

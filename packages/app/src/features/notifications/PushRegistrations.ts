@@ -1,6 +1,6 @@
 import type { ServerClient } from '@sidedesk/client';
 import { z } from 'zod';
-import type { CoreRuntime } from '@/runtime/appRuntime';
+import type { CoreRuntime } from '@/runtime/coreRuntime';
 import type { PairedComputer } from '@/runtime/PairedComputer';
 import { TaskQueue } from './TaskQueue';
 

@@ -1,4 +1,4 @@
-import type { CoreRuntime } from '@/runtime/appRuntime';
+import type { CoreRuntime } from '@/runtime/coreRuntime';
 import type { ForegroundService } from './notifier';
 
 /** Covers the last turn's alert and a short loss of the network, after which the service could not be started again. */

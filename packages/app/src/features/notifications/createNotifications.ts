@@ -1,5 +1,5 @@
 import type { ServerClient } from '@sidedesk/client';
-import type { CoreRuntime } from '@/runtime/appRuntime';
+import type { CoreRuntime } from '@/runtime/coreRuntime';
 import { AlertPresenter } from './AlertPresenter';
 import { controlForegroundService } from './controlForegroundService';
 import { NotificationPermission } from './NotificationPermission';

@@ -31,13 +31,11 @@ export async function sendNotificationAnswer(
     notificationAnswer: NotificationAnswer,
 ): Promise<void> {
     const { sessionId, questionId, action, replyText } = notificationAnswer;
-    const reply = { id: `reply-${questionId}`, sessionId, text: replyText };
+    const reply = { id: `reply-${questionId}`, sessionId, questionId, text: replyText };
 
     function saveReply(isSending: boolean): void {
         if (action === 'reply') {
-            computer.outbox.store.setState(({ messages }) => ({
-                messages: [...messages.filter(({ id }) => id !== reply.id), { ...reply, isSending }],
-            }));
+            computer.outbox.saveMessage({ ...reply, isSending });
         }
     }
 

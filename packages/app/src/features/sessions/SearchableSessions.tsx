@@ -17,7 +17,6 @@ import { sessionStrings } from '@/strings/sessions';
 import { appTheme } from '@/theme/appTheme';
 import { AgentListRow } from './AgentListRow';
 import { type AgentRow, buildSessionRows } from './buildAgentRows';
-import { ListCell } from './ListCell';
 import { useFilteredSessions } from './useFilteredSessions';
 
 /** A button and the space around it. */
@@ -106,7 +105,6 @@ export function SearchableSessions({
                     testID="session-list"
                     data={rows}
                     renderItem={renderRow}
-                    CellRendererComponent={ListCell}
                     keyExtractor={(row) => row.key}
                     getItemType={(row) => row.type}
                     renderScrollComponent={renderScrollView}

@@ -1,7 +1,7 @@
 import { CELL_ATTRIBUTES, DEFAULT_CELL_COLOR, RGB_COLOR_OFFSET, type TerminalRun } from '@sidedesk/protocol';
 import type { TextStyle } from 'react-native';
 import { appTheme } from '@/theme/appTheme';
-import { ensureContrast, formatRgbColor, getPaletteFillColor } from '@/theme/terminalPalette';
+import { ensureContrast, formatRgbColor, getPaletteColor } from '@/theme/terminalPalette';
 
 const DIM_OPACITY = 0.65;
 const MAX_CACHED_STYLE_COUNT = 2000;
@@ -20,7 +20,7 @@ function resolveColor(color: number, defaultColor: string): string {
     if (color === DEFAULT_CELL_COLOR) {
         return defaultColor;
     }
-    return color >= RGB_COLOR_OFFSET ? formatRgbColor(color - RGB_COLOR_OFFSET) : getPaletteFillColor(color);
+    return color >= RGB_COLOR_OFFSET ? formatRgbColor(color - RGB_COLOR_OFFSET) : getPaletteColor(color);
 }
 
 function getDecoration(isUnderlined: boolean, isStruckThrough: boolean): TextStyle['textDecorationLine'] {
@@ -42,11 +42,11 @@ function computeRunStyle(run: TerminalRun, isGraphic: boolean): RunStyle {
     if (!isGraphic) {
         textColor = ensureContrast(textColor, backgroundColor);
     }
+    const regularWeightFont = hasAttribute('italic') ? fonts.monoItalic : fonts.mono;
     return {
         text: {
             color: hasAttribute('invisible') ? 'transparent' : textColor,
-            fontFamily: hasAttribute('bold') ? fonts.monoSemibold : fonts.mono,
-            fontStyle: hasAttribute('italic') ? 'italic' : undefined,
+            fontFamily: hasAttribute('bold') ? fonts.monoSemibold : regularWeightFont,
             opacity: hasAttribute('dim') ? DIM_OPACITY : undefined,
             textDecorationLine: getDecoration(hasAttribute('underline'), hasAttribute('strikethrough')),
         },

@@ -6,10 +6,10 @@ import type {
     AttachmentOptions,
     ConversationSource,
     ConversationSourceOptions,
-    History,
     LiveConversation,
     StoredConversation,
 } from '../conversationSource';
+import type { History } from '../history';
 import { getClaudeDirectory } from './claudeDirectory';
 import { permissionRequestSchema } from './claudeMessages';
 import { ClaudeProcesses } from './ClaudeProcesses';

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { type Answer, ProtocolError } from '@sidedesk/protocol';
 import type { AgentDriver } from '../agentDriver';
-import type { AttachmentOptions, History } from '../conversationSource';
+import type { AttachmentOptions } from '../conversationSource';
+import type { History } from '../history';
 import type { ClaudePermissionRequest } from './claudeMessages';
 import { createPermissionDecision, describeQuestion } from './claudePermissions';
 import type { ClaudeProcess } from './ClaudeProcesses';

@@ -2,7 +2,8 @@
 import { createReadStream, type ReadStream } from 'node:fs';
 import splitLines from 'split2';
 import { z } from 'zod';
-import type { History, HistoryEntry, StoredConversation } from '../conversationSource';
+import type { StoredConversation } from '../conversationSource';
+import type { History, HistoryEntry } from '../history';
 import { contentBlockSchema, defineContentSchema } from './claudeMessages';
 import { describeToolBlock } from './claudeTools';
 

@@ -7,10 +7,10 @@ import type {
     AttachmentOptions,
     ConversationSource,
     ConversationSourceOptions,
-    History,
     LiveConversation,
     StoredConversation,
 } from '../conversationSource';
+import type { History } from '../history';
 import { CodexConnection, connectToSharedServer } from './CodexConnection';
 import { CodexDriver, type ThreadAccess } from './CodexDriver';
 import { openedThreadSchema, readThreadHistory, threadSchema } from './codexThreads';

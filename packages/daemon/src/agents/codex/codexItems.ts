@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FileEdit, ToolInvocation } from '@sidedesk/protocol';
 import { z } from 'zod';
-import type { HistoryEntry } from '../conversationSource';
+import type { HistoryEntry } from '../history';
 import { compareFileTexts, parseUnifiedDiff } from '../fileEdits';
 
 const commonItemSchema = z.object({

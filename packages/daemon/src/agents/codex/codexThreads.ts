@@ -1,7 +1,7 @@
 import type { AgentOption, SessionSettings } from '@sidedesk/protocol';
 import { z } from 'zod';
 import type { Prompt } from '../agentDriver';
-import type { History } from '../conversationSource';
+import type { History } from '../history';
 import type { CodexConnection } from './CodexConnection';
 import { codexItemSchema, listHistoryEntries } from './codexItems';
 

@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { isTurnInProgress } from '@sidedesk/protocol';
-import type { ChatAgentDefinition } from '../../agents/agentDriver';
+import type { ChatAgentDefinition } from '../../agents/agentDefinition';
 import type { ConversationSource, LiveConversation } from '../../agents/conversationSource';
 import { resolveRealPath } from '../../system/paths';
 import type { SessionController } from '../SessionController';

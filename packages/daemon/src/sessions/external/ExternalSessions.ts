@@ -1,4 +1,4 @@
-import { type AgentDefinition, hasChat } from '../../agents/agentDriver';
+import { type AgentDefinition, hasChat } from '../../agents/agentDefinition';
 import type { SessionController } from '../SessionController';
 import type { SessionControllers } from '../SessionControllers';
 import type { SessionServices } from '../sessionServices';

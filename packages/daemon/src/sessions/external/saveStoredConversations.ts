@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type AgentSession, SESSION_PAGE_SIZE } from '@sidedesk/protocol';
-import type { ChatAgentDefinition } from '../../agents/agentDriver';
+import type { ChatAgentDefinition } from '../../agents/agentDefinition';
 import type { StoredConversation } from '../../agents/conversationSource';
 import { resolveRealPath } from '../../system/paths';
 import { applyAgentTitle } from '../applyContentEvent';

@@ -29,8 +29,8 @@ function StyledRun({ run: { text, href, isBold, isItalic, isDeleted, isCode } }:
             role={onPress && 'link'}
             onPress={onPress}
             style={[
-                isBold && styles.bold,
                 isItalic && styles.italic,
+                isBold && styles.bold,
                 isCode && styles.code,
                 onPress && styles.link,
                 isDeleted && styles.deleted,
@@ -51,7 +51,7 @@ export function InlineRuns({ runs }: { runs: InlineRun[] }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
     bold: { fontFamily: theme.fonts.sansSemibold },
-    italic: { fontStyle: 'italic' },
+    italic: { fontFamily: theme.fonts.sansItalic },
     deleted: { textDecorationLine: 'line-through' },
     code: { fontFamily: theme.fonts.mono, fontSize: 14, backgroundColor: theme.colors.cardHeader },
     link: { color: theme.colors.information, textDecorationLine: 'underline' },

@@ -4,10 +4,10 @@ import { Text, type TextStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { appTheme } from '@/theme/appTheme';
-import { ensureContrast, getPaletteFillColor } from '@/theme/terminalPalette';
+import { ensureContrast, getPaletteColor } from '@/theme/terminalPalette';
 
 function resolveColor(color: LogSpan['foreground']): string | undefined {
-    return typeof color === 'number' ? getPaletteFillColor(color) : color;
+    return typeof color === 'number' ? getPaletteColor(color) : color;
 }
 
 function getSpanStyle({ foreground, background, isBold }: LogSpan): TextStyle {
