@@ -53,11 +53,8 @@ export function createFeatures(context: DaemonContext, options: DaemonOptions, c
             ...sharing.requestHandlers,
         },
         eventHandlers: {
-            ...ci.eventHandlers,
-            ...files.eventHandlers,
             ...git.eventHandlers,
             ...notifications.eventHandlers,
-            ...processes.eventHandlers,
             ...terminal.eventHandlers,
             ...sessions.eventHandlers,
         },

@@ -1,4 +1,3 @@
-import { PAIRING_CODE_LIFETIME_MS } from '@sidedesk/protocol';
 import type { Logger } from 'pino';
 import type { AgentDefinition } from './agents/agentDefinition';
 import type { DaemonLimits } from './daemonLimits';

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './features/account';
 import { agentMethods } from './features/agents';
-import { ciDeviceEvents, ciEvents, ciMethods } from './features/ci';
+import { ciMethods } from './features/ci';
 import { connectionDeviceEvents, connectionEvents, connectionMethods } from './features/connection';
-import { fileDeviceEvents, fileEvents, fileMethods } from './features/files';
+import { fileMethods } from './features/files';
 import { gitDeviceEvents, gitEvents, gitMethods } from './features/git';
 import {
     notificationDeviceEvents,
@@ -11,7 +11,7 @@ import {
     notificationMethods,
     pushEndpoints,
 } from './features/notifications';
-import { processDeviceEvents, processEvents, processMethods } from './features/processes';
+import { processMethods } from './features/processes';
 import { questionEvents, questionMethods } from './features/questions';
 import { relayMethods } from './features/relay';
 import { sessionDeviceEvents, sessionEvents, sessionMethods } from './features/sessions';
@@ -38,11 +38,8 @@ export const methods = {
 export const daemonEvents = {
     ...connectionEvents,
     ...questionEvents,
-    ...ciEvents,
-    ...fileEvents,
     ...gitEvents,
     ...notificationEvents,
-    ...processEvents,
     ...terminalEvents,
     ...sessionEvents,
     ...sharingEvents,
@@ -51,11 +48,8 @@ export const daemonEvents = {
 /** Events from a device to the daemon. They have no reply and are never resent. */
 export const deviceEvents = {
     ...connectionDeviceEvents,
-    ...ciDeviceEvents,
-    ...fileDeviceEvents,
     ...gitDeviceEvents,
     ...notificationDeviceEvents,
-    ...processDeviceEvents,
     ...terminalDeviceEvents,
     ...sessionDeviceEvents,
 };

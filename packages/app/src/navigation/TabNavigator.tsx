@@ -5,8 +5,8 @@ import { FilesScreen } from '@/features/files/FilesScreen';
 import { GitScreen } from '@/features/git/GitScreen';
 import { MoreScreen } from '@/features/more/MoreScreen';
 import { AgentsScreen } from '@/features/sessions/AgentsScreen';
+import { useShareRemovalCleanup } from '@/features/sharing/useShareRemovalCleanup';
 import { TerminalScreen } from '@/features/terminal/TerminalScreen';
-import { useDaemonQuery } from '@/runtime/daemonHooks';
 import { useComputer } from '@/runtime/runtimeHooks';
 import { fileStrings } from '@/strings/files';
 import { gitStrings } from '@/strings/git';
@@ -20,8 +20,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactNode {
     const questionCount = useStore(useComputer().overview, (overview) => overview.pendingQuestions.length);
-    // Keeps the cached list current on every tab, so that a directory that is no longer shared is not listed offline.
-    useDaemonQuery('share.list', {}, { isCachedOffline: true });
+    useShareRemovalCleanup();
     return (
         <Tab.Navigator tabBar={(props) => <BottomTabs {...props} />} screenOptions={{ headerShown: false }}>
             <Tab.Screen

@@ -54,10 +54,18 @@ export class ComputerCache {
     /** Removes every entry and ignores later writes. */
     deleteCache(): void {
         this.isDeleted = true;
-        this.storage
+        this.deleteEntries(() => true);
+    }
+
+    deleteEntries(isMatch: (key: string) => boolean): void {
+        const prefix = this.getStorageKey('');
+        const storedKeys = this.storage
             .getAllKeys()
-            .filter((storageKey) => storageKey.startsWith(this.getStorageKey('')))
-            .forEach((storageKey) => this.storage.remove(storageKey));
+            .flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : []));
+        for (const key of [...storedKeys, ...this.unwrittenSnapshots.keys()].filter(isMatch)) {
+            this.unwrittenSnapshots.delete(key);
+            this.writeValue(key, undefined);
+        }
     }
 
     private getStorageKey(key: string): string {

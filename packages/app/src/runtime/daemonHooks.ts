@@ -18,6 +18,11 @@ export interface DaemonQueryOptions {
     refetchIntervalMs?: number;
 }
 
+/** A query's result is cached under the JSON of `[name, params]`. */
+export function isQuerySnapshotKey(cacheKey: string): boolean {
+    return cacheKey.startsWith('[');
+}
+
 /**
  * Runs a query on the selected computer, and again after each reconnection and change of the shared directories.
  * Its key is `[fingerprint, name, params]`.

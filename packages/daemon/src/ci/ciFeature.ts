@@ -1,6 +1,6 @@
-import type { CiConnection, ciDeviceEvents, ciMethods } from '@sidedesk/protocol';
+import type { CiConnection, ciMethods } from '@sidedesk/protocol';
 import type { DaemonContext } from '../daemonContext';
-import type { EventHandlers, RequestHandlers } from '../transport/handlers';
+import type { RequestHandlers } from '../transport/handlers';
 import { CiActions } from './CiActions';
 import { CiConnections } from './CiConnections';
 import type { ConnectionOptions } from './connectionSettings';
@@ -14,7 +14,6 @@ export interface CiControlHandlers {
 
 export interface CiFeature {
     requestHandlers: RequestHandlers<typeof ciMethods>;
-    eventHandlers: EventHandlers<typeof ciDeviceEvents>;
     controlHandlers: CiControlHandlers;
     stop: () => unknown;
 }
@@ -33,7 +32,6 @@ export function createCiFeature(context: DaemonContext): CiFeature {
             'ci.rerun': async (params) => actions.rerunJob(await connections.getProvider(params), params),
             'ci.approve': async (params) => actions.approveGate(await connections.getProvider(params), params),
         },
-        eventHandlers: {},
         controlHandlers: {
             'ci.add': async ({ token, ...options }) => {
                 const connection = await connections.addConnection(options, token);

@@ -1,5 +1,5 @@
 import type { DaemonContext } from '../daemonContext';
-import { mapConcurrently } from '../git/batches';
+import { mapConcurrently } from '../system/batches';
 import { findWorkingTrees } from '../git/repository/findWorkingTrees';
 import { getGitEnvironment } from '../git/repository/gitEnvironment';
 import { runGit } from '../git/repository/runGit';

@@ -1,6 +1,6 @@
-import type { fileDeviceEvents, fileMethods } from '@sidedesk/protocol';
+import type { fileMethods } from '@sidedesk/protocol';
 import type { DaemonContext } from '../daemonContext';
-import type { EventHandlers, RequestHandlers } from '../transport/handlers';
+import type { RequestHandlers } from '../transport/handlers';
 import { DirectoryLister } from './DirectoryLister';
 import { previewFile } from './previewFile';
 import { readFileChunk } from './readFile';
@@ -8,7 +8,6 @@ import { searchFiles } from './searchFiles';
 
 export interface FileFeature {
     requestHandlers: RequestHandlers<typeof fileMethods>;
-    eventHandlers: EventHandlers<typeof fileDeviceEvents>;
     stop: () => unknown;
 }
 
@@ -31,7 +30,6 @@ export function createFileFeature(context: DaemonContext): FileFeature {
                 spansByLine: await highlighter.highlightLines(text, language),
             }),
         },
-        eventHandlers: {},
         stop: () => lister.clearListings(),
     };
 }

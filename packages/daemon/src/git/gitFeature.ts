@@ -9,7 +9,7 @@ import { createCommit } from './history/createCommit';
 import { pushBranch } from './history/pushBranch';
 import { readCommitDetails } from './history/readCommits';
 import { readPushPreview } from './history/readPushPreview';
-import { KeyedQueue } from './KeyedQueue';
+import { KeyedQueue } from '../system/KeyedQueue';
 import { listRepositories } from './repository/listRepositories';
 import { openRepository, openRepositoryFile } from './repository/openRepository';
 import { moveAllFiles, moveFile } from './staging/moveFiles';

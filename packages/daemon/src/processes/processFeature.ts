@@ -1,6 +1,6 @@
-import type { processDeviceEvents, processMethods } from '@sidedesk/protocol';
+import type { processMethods } from '@sidedesk/protocol';
 import type { DaemonContext } from '../daemonContext';
-import type { EventHandlers, RequestHandlers } from '../transport/handlers';
+import type { RequestHandlers } from '../transport/handlers';
 import { buildProcessList } from './buildProcessList';
 import { defineScriptDevServer } from './devServers/defineScriptDevServer';
 import { createDevServerControlHandlers, type DevServerControlHandlers } from './devServers/devServerControlHandlers';
@@ -15,7 +15,6 @@ export type ProcessControlHandlers = DevServerControlHandlers;
 
 export interface ProcessFeature {
     requestHandlers: RequestHandlers<typeof processMethods>;
-    eventHandlers: EventHandlers<typeof processDeviceEvents>;
     controlHandlers: ProcessControlHandlers;
     stop: () => unknown;
 }
@@ -58,7 +57,6 @@ export function createProcessFeature(context: DaemonContext): ProcessFeature {
             },
             'proc.devServer.output': ({ devServerId }) => ({ output: supervisor.readOutput(devServerId) }),
         },
-        eventHandlers: {},
         controlHandlers: createDevServerControlHandlers(store, supervisor, context.loginShell.path),
         stop: () => supervisor.stopAll(),
     };

@@ -63,7 +63,10 @@ export class SecureChannel {
         for (;;) {
             const ciphertext = await this.socket.runWithTimeout(RECEIVE_TIMEOUT_MS, () => this.socket.receiveMessage());
             const plaintext = await this.ciphers.receiveCipher.decrypt(ciphertext);
-            this.lastReceivedAt = Date.now();
+            // After a suspension, a message may have waited in the socket's buffer and says nothing about the peer.
+            if (Date.now() - this.lastReceivedAt < RECEIVE_TIMEOUT_MS) {
+                this.lastReceivedAt = Date.now();
+            }
             if (plaintext[0] === HEARTBEAT) {
                 continue;
             }

@@ -163,7 +163,3 @@ export const ciMethods = {
     /** `isReleased` is false while the gate waits for further approvers. */
     'ci.approve': defineMutation(gateApprovalSchema, z.object({ isReleased: z.boolean() })),
 };
-
-export const ciEvents = {};
-
-export const ciDeviceEvents = {};

@@ -81,7 +81,3 @@ export const fileMethods = {
         z.object({ spansByLine: spansByLineSchema }),
     ),
 };
-
-export const fileEvents = {};
-
-export const fileDeviceEvents = {};

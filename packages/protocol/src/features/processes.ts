@@ -129,7 +129,3 @@ export const processMethods = {
     'proc.devServer.stop': defineMutation(devServerReferenceSchema.extend({ pid: pidSchema }), emptySchema),
     'proc.devServer.output': defineQuery(devServerReferenceSchema, z.object({ output: z.string() })),
 };
-
-export const processEvents = {};
-
-export const processDeviceEvents = {};

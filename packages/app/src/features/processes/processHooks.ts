@@ -8,7 +8,7 @@ import {
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDebouncedText } from '@/components/useDebouncedText';
-import { useReloadingMutation } from '@/features/git/reloadingHooks';
+import { useReloadingMutation } from '@/runtime/reloadingHooks';
 import { useDaemonQuery } from '@/runtime/daemonHooks';
 import { useCanPoll } from '@/runtime/pollingHooks';
 import { useComputer } from '@/runtime/runtimeHooks';

@@ -72,6 +72,27 @@ it('keeps a text answer that the computer refused', async () => {
     expect(screen.getByText('use yarn')).toBeVisible();
 });
 
+it.each([
+    ['disk_full', 'question-1'],
+    ['question_not_pending', undefined],
+])('after %s, retries a text answer with questionId %s', async (code, questionId) => {
+    const { daemon } = await renderChat([], {
+        hello: HELLO,
+        'session.send': () => Promise.reject(new ProtocolError(code, '')),
+    });
+    await typeText('Message', 'use yarn');
+    await pressButton('Send');
+
+    await pressButton('Retry');
+
+    await waitFor(() =>
+        expect(daemon.listReceived('session.send').map((params) => params.questionId)).toEqual([
+            'question-1',
+            questionId,
+        ]),
+    );
+});
+
 it('spells out characters that could disguise a command', async () => {
     await renderPairedApp({ hello: { ...HELLO, pendingQuestions: [createQuestion({ command: 'ls\u202e fr- mr' })] } });
 

@@ -1,6 +1,6 @@
 import { lstat, readFile } from 'node:fs/promises';
 import type { ChangedLineCounts, DiffSource, FileChange, FileChangeList } from '@sidedesk/protocol';
-import { mapConcurrently, splitIntoBatches } from '../batches';
+import { mapConcurrently, splitIntoBatches } from '../../system/batches';
 import type { Repository } from '../repository/Repository';
 import { buildDiffCommand, listChangePaths, MAX_DIFF_FILE_BYTES } from './diffCommand';
 import { findFilteredPaths } from './findFilteredPaths';

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '../batches';
+import { splitIntoBatches } from '../../system/batches';
 import type { Repository } from '../repository/Repository';
 import { joinRecords, splitRecords } from '../repository/runGit';
 

@@ -1,6 +1,6 @@
 import { finished } from 'node:stream/promises';
 import { setTimeout as delay } from 'node:timers/promises';
-import { OutputTail } from '../../processes/OutputTail';
+import { OutputTail } from '../../system/OutputTail';
 import type { ChildProcesses } from '../../system/ChildProcesses';
 import type { Repository } from '../repository/Repository';
 

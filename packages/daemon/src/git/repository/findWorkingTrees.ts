@@ -1,7 +1,7 @@
 import type { Dirent } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { mapConcurrently } from '../batches';
+import { mapConcurrently } from '../../system/batches';
 
 const MAX_DEPTH = 6;
 const MAX_DIRECTORY_COUNT = 20_000;

@@ -1,6 +1,6 @@
 import { hasErrorCode, type MethodResult, type RepositorySummary } from '@sidedesk/protocol';
 import type { DaemonContext } from '../../daemonContext';
-import { mapConcurrently } from '../batches';
+import { mapConcurrently } from '../../system/batches';
 import { readWorkingTreeStatus } from '../changes/workingTreeStatus';
 import { findWorkingTrees } from './findWorkingTrees';
 import { openRepository } from './openRepository';

@@ -1,7 +1,7 @@
 import { finished } from 'node:stream/promises';
 import type { DevServerStoppedStatus } from '@sidedesk/protocol';
 import type { ManagedProcess } from '../../system/ChildProcesses';
-import { OutputTail } from '../OutputTail';
+import { OutputTail } from '../../system/OutputTail';
 
 /** A descendant that left the process tree can hold the pipes open indefinitely. */
 const OUTPUT_DRAIN_TIMEOUT_MS = 1000;

@@ -1,6 +1,6 @@
 import { type DevServer, getErrorMessage, ProtocolError } from '@sidedesk/protocol';
 import type { DaemonContext } from '../../daemonContext';
-import { KeyedQueue } from '../../git/KeyedQueue';
+import { KeyedQueue } from '../../system/KeyedQueue';
 import type { ProcessReader } from '../platforms/processReader';
 import type { DevServerRun, StopCause } from './DevServerRun';
 import type { DevServerStore } from './DevServerStore';

@@ -1,7 +1,7 @@
 import type { ApprovalGate, GateApproval, Job, PipelineReference, RerunScope } from '@sidedesk/protocol';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { useQueryReloader } from '@/features/git/reloadingHooks';
+import { useQueryReloader } from '@/runtime/reloadingHooks';
 import { useComputer } from '@/runtime/runtimeHooks';
 import { ciStrings } from '@/strings/ci';
 

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { StackScreen } from '@/components/StackScreen';
-import { useQueryReloader } from '@/features/git/reloadingHooks';
+import { useQueryReloader } from '@/runtime/reloadingHooks';
 import { useDaemonQuery } from '@/runtime/daemonHooks';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { ciStrings } from '@/strings/ci';

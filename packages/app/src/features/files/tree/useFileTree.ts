@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { DIRECTORY_PAGE_SIZE, hasErrorCode } from '@sidedesk/protocol';
 import { useQueries } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
-import { useQueryReloader } from '@/features/git/reloadingHooks';
+import { useQueryReloader } from '@/runtime/reloadingHooks';
 import { useComputer, useConnectionStatus } from '@/runtime/runtimeHooks';
 import { buildTreeRows, type PageState, type TreeRow } from './buildTreeRows';
 

@@ -1,5 +1,5 @@
 import type { ChangeArea } from '@sidedesk/protocol';
-import { useReloadingMutation } from '../reloadingHooks';
+import { useReloadingMutation } from '@/runtime/reloadingHooks';
 
 export interface FileStaging {
     moveFile: (relativePath: string, from: ChangeArea) => void;

@@ -1,6 +1,6 @@
 import type { CommitResult } from '@sidedesk/protocol';
 import { useSavedText } from '@/runtime/useSavedText';
-import { useReloadingMutation } from '../reloadingHooks';
+import { useReloadingMutation } from '@/runtime/reloadingHooks';
 
 export interface CommitDraft {
     message: string;

@@ -1,5 +1,5 @@
 import type { ChangeArea, FileReview, GitDiff } from '@sidedesk/protocol';
-import { useReloadingMutation } from '../reloadingHooks';
+import { useReloadingMutation } from '@/runtime/reloadingHooks';
 import type { LineSelection } from './useLineSelection';
 
 export interface DiffStagingOptions {

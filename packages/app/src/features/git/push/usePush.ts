@@ -2,7 +2,7 @@ import type { GitPushPreview, GitPushResult, PushDestination } from '@sidedesk/p
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDaemonQuery } from '@/runtime/daemonHooks';
-import { useReloadingMutation } from '../reloadingHooks';
+import { useReloadingMutation } from '@/runtime/reloadingHooks';
 import { useRefetchOnChange } from '../useRefetchOnChange';
 
 export type ReadyPushPreview = Extract<GitPushPreview, { state: 'ready' }>;

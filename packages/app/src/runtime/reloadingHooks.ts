@@ -1,7 +1,7 @@
 import type { MethodName, MethodParams, MethodResult } from '@sidedesk/protocol';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useComputer } from '@/runtime/runtimeHooks';
+import { useComputer } from './runtimeHooks';
 
 interface ReloadingMutationOptions<Name extends MethodName> {
     /** The mutation stays pending until this query has reloaded, so that its screen never offers it twice. */
