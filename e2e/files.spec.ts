@@ -6,8 +6,6 @@ import { createSamplePdf } from '@sidedesk/fakes/files/createSamplePdf';
 import { createSamplePng } from '@sidedesk/fakes/files/createSamplePng';
 import { listenOnLoopback, LOOPBACK_HOST } from '@sidedesk/fakes/loopback';
 import { addCleanup } from '@sidedesk/harness/cleanups';
-import { startTestServer } from '@sidedesk/harness/testServer';
-import { AccountPage } from './support/AccountPage';
 import { test as baseTest, expect } from './support/pairedFixtures';
 import { FilesPage } from './support/FilesPage';
 
@@ -29,16 +27,6 @@ async function startRecordingServer() {
     });
     addCleanup(() => server.close());
     return { origin: `http://${LOOPBACK_HOST}:${await listenOnLoopback(server)}`, requestedUrls };
-}
-
-/** The `server` fixture writes to storage in every frame, which fails in the sandboxed frame of a preview. */
-async function switchToRelay(phone, link) {
-    const server = await startTestServer();
-    await phone.page.evaluate((url) => localStorage.setItem('serverUrl', url), server.url);
-    await phone.openApp();
-    await new AccountPage(phone, server).subscribeWithRemoteAccess();
-    link.refuseConnections();
-    await expect(phone.getButton('Studio · Relay')).toBeVisible();
 }
 
 test('highlights code that has a Unicode name, a BOM and CRLF', async ({ files }) => {
@@ -75,10 +63,14 @@ test('follows a relative markdown link and returns', async ({ files, phone }) =>
     await expect(files.preview.getByRole('heading', { name: 'Checkout guide' })).toBeVisible();
 });
 
-test('resolves the relative references of markdown over the relay', async ({ files, phone, link }) => {
+test('resolves the relative references of markdown over the relay', async ({ account, files, phone, link }) => {
     files.writeFile('docs/img/a b.png', createSamplePng(40, 30));
     files.writeFile('docs/guide.md', '![chart](img/a b.png) [README](../README.md)');
-    await switchToRelay(phone, link);
+    // The app reads the server's address when it starts.
+    await phone.openApp();
+    await account.subscribeWithRemoteAccess();
+    link.refuseConnections();
+    await expect(phone.getButton('Studio · Relay')).toBeVisible();
 
     await files.openFile('docs/guide.md');
     await expect(files.preview.getByRole('img', { name: 'chart' })).toHaveJSProperty('naturalWidth', 40);

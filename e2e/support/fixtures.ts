@@ -36,7 +36,8 @@ export const test = baseTest.extend({
     /** A real server with the mail catcher. Without this fixture the app has no server address. */
     server: async ({ page }, provide) => {
         const server = await startTestServer();
-        await page.addInitScript((url) => localStorage.setItem('serverUrl', url), server.url);
+        // A sandboxed preview frame has no storage.
+        await page.addInitScript((url) => window === window.top && localStorage.setItem('serverUrl', url), server.url);
         await provide(server);
     },
     account: async ({ phone, server }, provide) => provide(new AccountPage(phone, server)),

@@ -115,6 +115,19 @@ it('does not resend a mutation after a long suspension', async () => {
     await expect(response).rejects.toMatchObject({ code: 'outcome_unknown' });
 });
 
+it('replaces a socket whose last message was read only after a suspension', async () => {
+    installFakeTimers();
+    const { daemon, client } = await connectToFakeDaemon();
+    const bufferedEvent = waitForEvent(client, 'share.update');
+    daemon.sendEvent('share.update', {});
+    vi.setSystemTime(Date.now() + 60_000);
+    await bufferedEvent;
+
+    await connectClient(client);
+
+    expect(daemon.listReceived('hello')).toHaveLength(2);
+});
+
 it('ignores an event from a newer daemon', async () => {
     const { daemon, client } = await connectToFakeDaemon();
     const laterEvent = waitForEvent(client, 'share.update');

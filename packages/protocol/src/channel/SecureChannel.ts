@@ -5,7 +5,7 @@ import { assertFrameSize, decodeFrame, encodeFrame, type Frame } from './frames'
 import type { TransportCiphers } from './noiseHandshake';
 
 const HEARTBEAT_INTERVAL_MS = 4000;
-const RECEIVE_TIMEOUT_MS = 12_000;
+export const RECEIVE_TIMEOUT_MS = 12_000;
 const CHUNK_BYTES = 16 * 1024;
 
 // The first plaintext byte of each socket message.
