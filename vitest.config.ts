@@ -6,6 +6,8 @@ const OTHER_RUNNERS = ['**/node_modules/**', 'packages/app/**', '.dev/**'];
 
 export default defineConfig({
     test: {
+        // Most tests wait for child processes, so the default of one worker fewer would leave cores idle.
+        maxWorkers: '100%',
         projects: [
             {
                 test: {

@@ -23,7 +23,7 @@ export default defineConfig({
         launchOptions: { executablePath: findChromium(), args: ['--disable-quic', '--disable-gpu'] },
     },
     projects: [
-        { name: 'e2e', testMatch: '*.spec.ts', use: { viewport: PHONE } },
+        { name: 'e2e', testMatch: '*.spec.ts', use: { viewport: PHONE, contextOptions: { reducedMotion: 'reduce' } } },
         defineScreenshotProject('phone', PHONE),
         defineScreenshotProject('small-phone', { width: 360, height: 640 }),
         defineScreenshotProject('tablet', { width: 1180, height: 820 }),

@@ -1,6 +1,8 @@
 import which from 'which';
 
+/** The headless shell comes first because it opens a page with much less work. */
 const CHROMIUM_COMMANDS = [
+    'chromium-headless-shell',
     'chromium',
     'chromium-browser',
     'google-chrome',
