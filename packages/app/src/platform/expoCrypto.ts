@@ -1,3 +1,4 @@
+import { x25519 } from '@noble/curves/ed25519.js';
 import { AES_GCM_TAG_BYTES, type CryptoProvider } from '@sidedesk/protocol';
 import {
     aesDecryptAsync,
@@ -13,6 +14,7 @@ export const expoCrypto: CryptoProvider = {
     // Not `getRandomBytes`, which returns `Math.random` bytes in a development build.
     generateRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     computeSha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes.slice())),
+    computeSharedSecret: (privateKey, publicKey) => x25519.getSharedSecret(privateKey, publicKey),
     importAesKey: async (keyBytes) => {
         const key = await AESEncryptionKey.import(keyBytes);
         return {

@@ -9,10 +9,12 @@ export interface AesGcmKey {
     decrypt(nonce: Uint8Array, ciphertext: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
 }
 
-/** The primitives that each platform supplies natively. */
+/** The primitives that each platform supplies, natively where it can. */
 export interface CryptoProvider {
     generateRandomBytes(byteCount: number): Uint8Array;
     computeSha256(bytes: Uint8Array): Promise<Uint8Array>;
+    /** X25519. Throws for a `publicKey` of low order. */
+    computeSharedSecret(privateKey: Uint8Array, publicKey: Uint8Array): Uint8Array;
     importAesKey(keyBytes: Uint8Array): Promise<AesGcmKey>;
 }
 

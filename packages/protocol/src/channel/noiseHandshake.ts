@@ -6,7 +6,6 @@
  *     -> e, es, s, ss [, psk]
  *     <- e, ee, se
  */
-import { x25519 } from '@noble/curves/ed25519.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { AES_GCM_TAG_BYTES, type CryptoProvider } from './cryptoProvider';
 import { generateKeyPair, KEY_BYTES, type X25519KeyPair } from './keys';
@@ -56,14 +55,14 @@ export async function initiateNoiseHandshake(
     payload: Uint8Array,
     exchangeMessages: (message: Uint8Array) => Promise<Uint8Array>,
 ): Promise<NoiseResult> {
-    const { staticKeys, preSharedKey } = options;
+    const { crypto, staticKeys, preSharedKey } = options;
     const state = createState(options, remoteStaticKey);
 
-    const ephemeralKeys = generateKeyPair(options.crypto);
+    const ephemeralKeys = generateKeyPair(crypto);
     mixEphemeralKey(state, options, ephemeralKeys.publicKey);
-    state.mixKey(x25519.getSharedSecret(ephemeralKeys.privateKey, remoteStaticKey));
+    state.mixKey(crypto.computeSharedSecret(ephemeralKeys.privateKey, remoteStaticKey));
     const encryptedStaticKey = await state.encryptAndHash(staticKeys.publicKey);
-    state.mixKey(x25519.getSharedSecret(staticKeys.privateKey, remoteStaticKey));
+    state.mixKey(crypto.computeSharedSecret(staticKeys.privateKey, remoteStaticKey));
     if (preSharedKey) {
         state.mixKeyAndHash(preSharedKey);
     }
@@ -73,8 +72,8 @@ export async function initiateNoiseHandshake(
 
     const remoteEphemeralKey = reply.subarray(0, KEY_BYTES);
     mixEphemeralKey(state, options, remoteEphemeralKey);
-    state.mixKey(x25519.getSharedSecret(ephemeralKeys.privateKey, remoteEphemeralKey));
-    state.mixKey(x25519.getSharedSecret(staticKeys.privateKey, remoteEphemeralKey));
+    state.mixKey(crypto.computeSharedSecret(ephemeralKeys.privateKey, remoteEphemeralKey));
+    state.mixKey(crypto.computeSharedSecret(staticKeys.privateKey, remoteEphemeralKey));
     const remotePayload = await state.decryptAndHash(reply.subarray(KEY_BYTES));
 
     const { initiatorCipher: sendCipher, responderCipher: receiveCipher } = await state.splitCiphers();
@@ -87,23 +86,23 @@ export async function respondToNoiseHandshake(
     message: Uint8Array,
     payload: Uint8Array,
 ): Promise<NoiseResult & { reply: Uint8Array }> {
-    const { staticKeys, preSharedKey } = options;
+    const { crypto, staticKeys, preSharedKey } = options;
     const state = createState(options, staticKeys.publicKey);
 
     const remoteEphemeralKey = message.subarray(0, KEY_BYTES);
     mixEphemeralKey(state, options, remoteEphemeralKey);
-    state.mixKey(x25519.getSharedSecret(staticKeys.privateKey, remoteEphemeralKey));
+    state.mixKey(crypto.computeSharedSecret(staticKeys.privateKey, remoteEphemeralKey));
     const remoteStaticKey = await state.decryptAndHash(message.subarray(KEY_BYTES, INITIATOR_PAYLOAD_OFFSET));
-    state.mixKey(x25519.getSharedSecret(staticKeys.privateKey, remoteStaticKey));
+    state.mixKey(crypto.computeSharedSecret(staticKeys.privateKey, remoteStaticKey));
     if (preSharedKey) {
         state.mixKeyAndHash(preSharedKey);
     }
     const remotePayload = await state.decryptAndHash(message.subarray(INITIATOR_PAYLOAD_OFFSET));
 
-    const ephemeralKeys = generateKeyPair(options.crypto);
+    const ephemeralKeys = generateKeyPair(crypto);
     mixEphemeralKey(state, options, ephemeralKeys.publicKey);
-    state.mixKey(x25519.getSharedSecret(ephemeralKeys.privateKey, remoteEphemeralKey));
-    state.mixKey(x25519.getSharedSecret(ephemeralKeys.privateKey, remoteStaticKey));
+    state.mixKey(crypto.computeSharedSecret(ephemeralKeys.privateKey, remoteEphemeralKey));
+    state.mixKey(crypto.computeSharedSecret(ephemeralKeys.privateKey, remoteStaticKey));
     const reply = concatBytes(ephemeralKeys.publicKey, await state.encryptAndHash(payload));
 
     const { initiatorCipher: receiveCipher, responderCipher: sendCipher } = await state.splitCiphers();
