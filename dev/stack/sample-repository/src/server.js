@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
 import { computeTotalCents, formatPrice } from './cart.js';
 
-const port = Number(process.env.PORT ?? 4173 + Number(process.env.SIDEDESK_DEV_PORT_OFFSET ?? 0));
+const port = Number(process.env.PORT ?? 4173);
 const items = [
     { name: 'Coffee', priceCents: 1250, quantity: 2 },
     { name: 'Filter papers', priceCents: 399, quantity: 1 },

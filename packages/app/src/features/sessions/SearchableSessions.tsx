@@ -113,7 +113,10 @@ export function SearchableSessions({
                     contentContainerStyle={LIST_CONTENT_STYLE}
                 />
             )}
-            <View style={styles.floatingButton}>{floatingButton}</View>
+            {/* Floating over a pinned question, the button could cover Allow. */}
+            {floatingButton && (
+                <View style={pinnedRows?.length ? styles.dockedButton : styles.floatingButton}>{floatingButton}</View>
+            )}
         </View>
     );
 }
@@ -121,5 +124,6 @@ export function SearchableSessions({
 const styles = StyleSheet.create((theme) => ({
     container: { flex: 1 },
     search: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.md },
+    dockedButton: { alignItems: 'flex-end', paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.sm },
     floatingButton: { position: 'absolute', right: theme.spacing.lg, bottom: theme.spacing.lg },
 }));

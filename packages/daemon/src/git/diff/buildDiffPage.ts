@@ -4,7 +4,7 @@ import { markChangedRanges } from '../../syntax/markChangedRanges';
 import type { SyntaxHighlighter } from '../../syntax/SyntaxHighlighter';
 import { layOutHunks } from './layOutHunks';
 import { groupEdits, splitEdit } from './lineEdits';
-import type { PatchLine } from './parsePatch';
+import type { GitPatchLine } from './parsePatch';
 import type { FilePatch } from './readFilePatch';
 
 const PAGE_ROW_COUNT = 400;
@@ -15,26 +15,26 @@ const PLAIN_TEXT_LANGUAGE = 'txt';
 
 const utf8Decoder = new TextDecoder();
 
-function decodeLine({ content }: PatchLine): { text: string; isTruncated: boolean } {
+function decodeLine({ content }: GitPatchLine): { text: string; isTruncated: boolean } {
     const text = utf8Decoder.decode(Buffer.from(content, 'latin1')).replace(/\r?\n$/, '');
     return { text: text.slice(0, MAX_DISPLAYED_LINE_LENGTH), isTruncated: text.length > MAX_DISPLAYED_LINE_LENGTH };
 }
 
-function hasMixedLineEndings(lines: PatchLine[]): boolean {
+function hasMixedLineEndings(lines: GitPatchLine[]): boolean {
     return (
         lines.some(({ content }) => content.endsWith('\r\n')) &&
         lines.some(({ content }) => content.endsWith('\n') && !content.endsWith('\r\n'))
     );
 }
 
-function describeLineEnding({ content }: PatchLine, shouldNoteCrlf: boolean): DiffLineRow['note'] {
+function describeLineEnding({ content }: GitPatchLine, shouldNoteCrlf: boolean): DiffLineRow['note'] {
     if (!content.endsWith('\n')) {
         return 'noNewline';
     }
     return shouldNoteCrlf && content.endsWith('\r\n') ? 'crlf' : undefined;
 }
 
-function createLineRow(line: PatchLine, shouldNoteCrlf: boolean): DiffLineRow {
+function createLineRow(line: GitPatchLine, shouldNoteCrlf: boolean): DiffLineRow {
     const { text, isTruncated } = decodeLine(line);
     return {
         kind: line.kind,
@@ -48,12 +48,12 @@ function createLineRow(line: PatchLine, shouldNoteCrlf: boolean): DiffLineRow {
 }
 
 /** For the edits that reach into the page, the line that each line replaces or is replaced by. */
-function findCounterparts(lines: PatchLine[], pageLines: Set<PatchLine>): Map<PatchLine, PatchLine> {
+function findCounterparts(lines: GitPatchLine[], pageLines: Set<GitPatchLine>): Map<GitPatchLine, GitPatchLine> {
     const edits = groupEdits(lines)
         .filter((group) => group.kind === 'edit')
         .filter((edit) => [...edit.deletedLines, ...edit.addedLines].some((line) => pageLines.has(line)))
         .flatMap(splitEdit);
-    const counterparts = new Map<PatchLine, PatchLine>();
+    const counterparts = new Map<GitPatchLine, GitPatchLine>();
     for (const { deletedLines, addedLines } of edits) {
         deletedLines.forEach((deletedLine, index) => {
             const addedLine = addedLines[index];
@@ -67,16 +67,16 @@ function findCounterparts(lines: PatchLine[], pageLines: Set<PatchLine>): Map<Pa
 
 async function highlightBothSides(
     highlighter: SyntaxHighlighter,
-    lines: PatchLine[],
+    lines: GitPatchLine[],
     language: string,
-): Promise<Map<PatchLine, SyntaxSpan[] | undefined>> {
+): Promise<Map<GitPatchLine, SyntaxSpan[] | undefined>> {
     if (language === PLAIN_TEXT_LANGUAGE) {
         return new Map();
     }
     const hasDeletedLines = lines.some(({ kind }) => kind === 'del');
     const oldLines = hasDeletedLines ? lines.filter(({ kind }) => kind !== 'add') : [];
     const newLines = lines.filter(({ kind }) => kind !== 'del');
-    const spansByLine = new Map<PatchLine, SyntaxSpan[] | undefined>();
+    const spansByLine = new Map<GitPatchLine, SyntaxSpan[] | undefined>();
     for (const sideLines of [oldLines, newLines]) {
         const text = sideLines.map((line) => decodeLine(line).text).join('\n');
         const spans = await highlighter.highlightLines(text, language);
@@ -100,7 +100,7 @@ export async function buildDiffPage(
     const counterparts = findCounterparts(lines, new Set(pageLines));
     const shouldNoteCrlf = hasMixedLineEndings(lines);
 
-    function buildLineRow(line: PatchLine): DiffLineRow {
+    function buildLineRow(line: GitPatchLine): DiffLineRow {
         const row = { ...createLineRow(line, shouldNoteCrlf), syntaxSpans: spansByLine.get(line) ?? [] };
         const counterpart = counterparts.get(line);
         if (counterpart) {

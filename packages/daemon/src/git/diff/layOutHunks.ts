@@ -1,17 +1,17 @@
 import type { DiffHunkRow } from '@sidedesk/protocol';
-import type { PatchLine } from './parsePatch';
+import type { GitPatchLine } from './parsePatch';
 
 const CONTEXT_LINE_COUNT = 3;
 
-function isNearChange(lines: PatchLine[], index: number): boolean {
+function isNearChange(lines: GitPatchLine[], index: number): boolean {
     return lines
         .slice(Math.max(0, index - CONTEXT_LINE_COUNT), index + CONTEXT_LINE_COUNT + 1)
         .some(({ kind }) => kind !== 'ctx');
 }
 
 /** Drops the lines that are far from any change, and puts a header before each hunk that remains. */
-export function layOutHunks(lines: PatchLine[]): (DiffHunkRow | PatchLine)[] {
-    const rows: (DiffHunkRow | PatchLine)[] = [];
+export function layOutHunks(lines: GitPatchLine[]): (DiffHunkRow | GitPatchLine)[] {
+    const rows: (DiffHunkRow | GitPatchLine)[] = [];
     let hunk: DiffHunkRow | undefined;
     let changeCount = 0;
     lines.forEach((line, index) => {

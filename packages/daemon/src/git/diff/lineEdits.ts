@@ -1,4 +1,4 @@
-import type { PatchLine } from './parsePatch';
+import type { GitPatchLine } from './parsePatch';
 
 const MIN_SIMILARITY = 0.5;
 /** Splitting compares every deleted line with every added line, so a larger edit stays whole. */
@@ -7,13 +7,13 @@ const MAX_COMPARISON_COUNT = 10_000;
 /** Old lines and the new lines that replace them. Either list can be empty. */
 export interface LineEdit {
     kind: 'edit';
-    deletedLines: PatchLine[];
-    addedLines: PatchLine[];
+    deletedLines: GitPatchLine[];
+    addedLines: GitPatchLine[];
 }
 
 /** Replaces each run of added and deleted lines with one edit, and keeps the context lines. */
-export function groupEdits(lines: PatchLine[]): (PatchLine | LineEdit)[] {
-    const groups: (PatchLine | LineEdit)[] = [];
+export function groupEdits(lines: GitPatchLine[]): (GitPatchLine | LineEdit)[] {
+    const groups: (GitPatchLine | LineEdit)[] = [];
     let edit: LineEdit | undefined;
     for (const line of lines) {
         if (line.kind === 'ctx') {

@@ -3,7 +3,7 @@ import type { HunkLine } from '@sidedesk/protocol';
 const KINDS_BY_PREFIX: Record<string, HunkLine['kind']> = { '+': 'add', '-': 'del', ' ': 'ctx' };
 const NO_NEWLINE_PREFIX = '\\';
 
-export interface PatchLine {
+export interface GitPatchLine {
     kind: HunkLine['kind'];
     /** The exact bytes with their line ending, one character for each byte, whatever the file's encoding. */
     content: string;
@@ -15,7 +15,7 @@ export interface PatchLine {
 }
 
 export interface Patch {
-    lines: PatchLine[];
+    lines: GitPatchLine[];
     isBinary: boolean;
     /** Absent for the side on which the file does not exist, and for a rename without other changes. */
     oldMode?: string;
@@ -34,7 +34,7 @@ function parseHeader(header: string): Omit<Patch, 'lines'> {
 /** Parses git's patch of one file. It must have unlimited context, so that it holds every line of both sides. */
 export function parsePatch(output: Buffer): Patch {
     const headerLines: string[] = [];
-    const lines: PatchLine[] = [];
+    const lines: GitPatchLine[] = [];
     const counts = { add: 0, del: 0, ctx: 0 };
     let isInHunk = false;
 

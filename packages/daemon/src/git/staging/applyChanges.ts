@@ -1,13 +1,13 @@
 import { groupEdits, type LineEdit, splitEdit } from '../diff/lineEdits';
-import type { PatchLine } from '../diff/parsePatch';
+import type { GitPatchLine } from '../diff/parsePatch';
 
-type ChangePredicate = (line: PatchLine) => boolean;
+type ChangePredicate = (line: GitPatchLine) => boolean;
 
 /**
  * The nth applied addition takes the position of the nth applied deletion, and further additions follow the last one.
  * Without an applied deletion, they follow the old lines.
  */
-function replaceLines({ deletedLines, addedLines }: LineEdit, isApplied: ChangePredicate): PatchLine[] {
+function replaceLines({ deletedLines, addedLines }: LineEdit, isApplied: ChangePredicate): GitPatchLine[] {
     const additions = addedLines.filter(isApplied);
     const lastDeletion = deletedLines.findLast(isApplied);
     if (!lastDeletion) {
@@ -23,14 +23,14 @@ function replaceLines({ deletedLines, addedLines }: LineEdit, isApplied: ChangeP
     });
 }
 
-function applyEdit(edit: LineEdit, isApplied: ChangePredicate): PatchLine[] {
+function applyEdit(edit: LineEdit, isApplied: ChangePredicate): GitPatchLine[] {
     // Splitting is costly, and only decides the order of old lines that remain among new ones.
     const mixesOldAndNewLines = edit.addedLines.some(isApplied) && !edit.deletedLines.every(isApplied);
     return (mixesOldAndNewLines ? splitEdit(edit) : [edit]).flatMap((part) => replaceLines(part, isApplied));
 }
 
 /** Returns the old side of a patch with only the changes for which `isApplied` is true. */
-export function applyChanges(lines: PatchLine[], isApplied: ChangePredicate): Buffer {
+export function applyChanges(lines: GitPatchLine[], isApplied: ChangePredicate): Buffer {
     const resultLines = groupEdits(lines).flatMap((group) =>
         group.kind === 'edit' ? applyEdit(group, isApplied) : [group],
     );

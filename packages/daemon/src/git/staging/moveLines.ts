@@ -1,5 +1,5 @@
 import { type ChangeArea, type MethodParams, ProtocolError } from '@sidedesk/protocol';
-import type { PatchLine } from '../diff/parsePatch';
+import type { GitPatchLine } from '../diff/parsePatch';
 import { type FilePatch, readDisplayedPatch } from '../diff/readFilePatch';
 import type { RepositoryFile } from '../repository/openRepository';
 import type { Repository } from '../repository/Repository';
@@ -44,7 +44,7 @@ export async function moveLines(
     }
 
     // Staging applies the selected changes to the index. Unstaging applies the other changes to HEAD.
-    const isSelected = (line: PatchLine): boolean => selectedIndexes.has(line.changeIndex);
+    const isSelected = (line: GitPatchLine): boolean => selectedIndexes.has(line.changeIndex);
     const content = applyChanges(patch.lines, from === 'unstaged' ? isSelected : (line) => !isSelected(line));
     const objectId = await repository.runUpdate(['hash-object', '-w', '--no-filters', '--stdin'], { input: content });
     const mode = await selectMode(repository, patch, from);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { diffStrings } from '@/strings/git';
 import { DiffRowList } from './DiffRowList';
-import { DiffSummary } from './DiffSummary';
+import { FileChangeSummary } from './FileChangeSummary';
 import { StagingActions } from './StagingActions';
 import type { DisplayedDiff } from './useDiffRow';
 import { useLineSelection } from './useLineSelection';
@@ -20,7 +20,7 @@ export function DiffContent({ path, source, diff, onLinesMoved }: DiffContentPro
                 <DiffRowList path={path} source={source} diff={diff} selection={selection} />
             ) : (
                 <>
-                    <DiffSummary diff={diff} />
+                    <FileChangeSummary diff={diff} />
                     <EmptyState
                         icon="document-outline"
                         title={diffStrings.contentTitles[diff.contentKind]}

@@ -7,7 +7,7 @@ import { LIST_PROPS } from '@/components/listProps';
 import { useIsOffline } from '@/runtime/runtimeHooks';
 import { diffStrings } from '@/strings/git';
 import { DiffLine } from './DiffLine';
-import { DiffSummary } from './DiffSummary';
+import { FileChangeSummary } from './FileChangeSummary';
 import { HunkHeader } from './HunkHeader';
 import { type DisplayedDiff, useDiffRow } from './useDiffRow';
 import type { LineSelection } from './useLineSelection';
@@ -52,7 +52,7 @@ export function DiffRowList(props: DiffRowListProps): ReactNode {
             testID="diff-rows"
             data={rowIndexes}
             renderItem={({ index }) => <DiffListRow {...props} rowIndex={index} />}
-            ListHeaderComponent={<DiffSummary diff={diff} />}
+            ListHeaderComponent={<FileChangeSummary diff={diff} />}
         />
     );
 }

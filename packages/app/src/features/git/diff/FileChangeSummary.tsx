@@ -18,7 +18,7 @@ function listNotes({ status, renamedFrom, modeChange, contentKind, rowCount }: G
 }
 
 /** The parts of a change that its lines do not show. */
-export function DiffSummary({ diff }: { diff: GitDiff }): ReactNode {
+export function FileChangeSummary({ diff }: { diff: GitDiff }): ReactNode {
     return (
         <View style={styles.summary}>
             <View style={styles.statusRow}>
