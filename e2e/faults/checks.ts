@@ -1,7 +1,7 @@
 /** Each check takes a system in which no turn runs and no mutation is pending, and yields its violations. */
 import { isDeepStrictEqual } from 'node:util';
 import { readFakeAgentLog } from '@sidedesk/harness/testDaemon';
-import { readDaemonState } from './readDaemonState';
+import { probeDaemon } from './probeDaemon';
 
 function countOccurrences(lines, expectedLine) {
     return lines.filter((line) => line === expectedLine).length;
@@ -111,7 +111,7 @@ const CHECKS = [
 ];
 
 export async function listViolations(system) {
-    const state = await readDaemonState(system);
+    const state = await probeDaemon(system);
     const agentLog = readFakeAgentLog(system.daemon.home);
     return CHECKS.flatMap((runCheck) => [...runCheck(system, state, agentLog)]);
 }

@@ -11,7 +11,7 @@ async function readAllMessages(connection, sessionId, beforeSequence?) {
 }
 
 /** Reads the sessions, pending questions and messages over a new connection that no fault affects. */
-export async function readDaemonState({ daemon, clients: [client] }) {
+export async function probeDaemon({ daemon, clients: [client] }) {
     const connection = createClient(client.keys, daemon.address);
     const helloReceived = new Promise((resolve) => connection.onHello(resolve));
     await connectClient(connection);
