@@ -35,7 +35,8 @@ test('messages', async ({ phone, link, openChat, saveScreenshot }) => {
 });
 
 test('questions', async ({ phone, openChat, saveScreenshot }) => {
-    await openChat('/form', 'Waiting');
+    await openChat('/say Ready');
+    await phone.sendMessage('/form');
     await phone.page.getByRole('radio', { name: 'yarn' }).last().click();
     await saveScreenshot('chat-form');
     await phone.getButton('Skip').last().click();
